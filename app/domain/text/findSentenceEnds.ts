@@ -1,0 +1,62 @@
+import type { Language } from './language';
+
+const TERMINATOR_PATTERN =
+  /\n|[。！？｡]+[」』”’）)]*|[.!?…]+(?:["'”’)\]」』]| ?»)*(?=\s|$)|[!?]+(?=[\u3041-\u9fff])/g;
+const LAST_WORD_PATTERN = /[\p{L}\p{N}.]+$/u;
+const NEXT_WORD_PATTERN = /^[^\p{L}\p{N}\n]*([\p{L}\p{N}]+)/u;
+const CONTEXT_LENGTH = 24;
+
+function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.split(' '));
+}
+
+/** Abbreviations that precede a name or an example, and so never end a sentence. */
+const PREFIX_ABBREVIATIONS: Partial<Record<Language, ReadonlySet<string>>> = {
+  es: createWordSet('sr sra srta sres dr dra dña prof av avda sto sta ej ee'),
+  fr: createWordSet('m mm mme mlle dr pr st ste av bd cf ex'),
+};
+const ENGLISH_PREFIX_ABBREVIATIONS = createWordSet(
+  'mr mrs ms dr prof st mt rev sgt capt gen lt col gov sen vs e.g i.e cf',
+);
+const NUMBER_ABBREVIATIONS = createWordSet(
+  'no nos p pp pág núm fig vol ch art approx jan feb aug sept oct nov dec',
+);
+/** Words that mark a new sentence after an initial: "plan B. Then", but "J. K. Rowling". */
+const SENTENCE_STARTERS = createWordSet(
+  'The It He She We They You This That Then There But And El La Los Las Le Les Il Elle',
+);
+
+function isAbbreviation(word: string, nextWord: string, language: Language): boolean {
+  const lowerCaseWord = word.toLowerCase();
+  const prefixes = PREFIX_ABBREVIATIONS[language] ?? ENGLISH_PREFIX_ABBREVIATIONS;
+  if (prefixes.has(lowerCaseWord)) return true;
+  if (NUMBER_ABBREVIATIONS.has(lowerCaseWord)) return /^\d/.test(nextWord);
+  const isInitial = word !== 'I' && /^(?:\p{Lu}\.)*\p{Lu}$/u.test(word);
+  return isInitial && !SENTENCE_STARTERS.has(nextWord);
+}
+
+function isSentenceEnd(text: string, match: RegExpExecArray, language: Language): boolean {
+  const terminator = match[0];
+  if (terminator === '\n') return true;
+
+  const matchEnd = match.index + terminator.length;
+  const following = text.slice(matchEnd, matchEnd + CONTEXT_LENGTH);
+  const nextWord = NEXT_WORD_PATTERN.exec(following)?.[1] ?? '';
+  // A reporting clause continues the sentence: "Run!" she said. 「おはよう。」と言った。
+  const isReportingClause = /[」』”"]$/.test(terminator) && /^(?:と|って|하고|라고)/.test(nextWord);
+  if (isReportingClause || /^\p{Ll}/u.test(nextWord)) return false;
+  if (terminator !== '.') return true;
+
+  const preceding = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
+  const isListNumber = /(?:^|\n)\d{1,2}$/.test(preceding);
+  const word = LAST_WORD_PATTERN.exec(preceding)?.[0] ?? '';
+  return !isListNumber && !isAbbreviation(word, nextWord, language);
+}
+
+/** Returns the offset that follows each sentence of `text`. A line break always ends a sentence. */
+export function findSentenceEnds(text: string, language: Language): number[] {
+  const sentenceEnds = Array.from(text.matchAll(TERMINATOR_PATTERN))
+    .filter((match) => isSentenceEnd(text, match, language))
+    .map((match) => match.index + match[0].length);
+  return [...sentenceEnds, text.length];
+}

@@ -1,0 +1,30 @@
+import { isCharacterLanguage, type Language } from './language';
+import type { CharRange } from './types';
+
+/** The body of a character class that matches Chinese and Japanese letters. */
+export const CJK_LETTERS = String.raw`\p{Script=Han}\u3041-\u3096\u309d\u309e\u30a1-\u30fa\u30fc-\u30fe\uff66-\uff9f〆`;
+
+const INTERNAL_SEPARATOR = String.raw`['’‘ʼ](?=\p{L})|(?<=\d)[.,:](?=\d)|(?<=[０-９])[．：](?=[０-９])`;
+
+function createWordSource(letterPrefix: string): string {
+  const run = String.raw`${letterPrefix}[\p{L}\p{N}](?:${letterPrefix}[\p{L}\p{N}\p{M}])*`;
+  return `${run}(?:(?:${INTERNAL_SEPARATOR})${run})*`;
+}
+
+const WORD_PATTERN = new RegExp(createWordSource(''), 'gu');
+const CHARACTER_PATTERN = new RegExp(
+  String.raw`[${CJK_LETTERS}]\p{M}*|${createWordSource(`(?![${CJK_LETTERS}])`)}`,
+  'gu',
+);
+
+/**
+ * Returns the range of each token in `text`. In Chinese and Japanese a token is one character,
+ * but an embedded Latin word or number is still one token.
+ */
+export function findTokenRanges(text: string, language: Language): CharRange[] {
+  const pattern = isCharacterLanguage(language) ? CHARACTER_PATTERN : WORD_PATTERN;
+  return Array.from(text.matchAll(pattern), (match) => ({
+    charStart: match.index,
+    charEnd: match.index + match[0].length,
+  }));
+}

@@ -1,0 +1,17 @@
+import type { Accent } from '../text/language';
+import type { ShardedTable } from './shardedTable';
+import type { PronunciationTable, WordLookup } from './types';
+
+export interface AssetReader {
+  /** Reads and parses a whole asset, without caching it. */
+  readJson: <Content>(assetName: string) => Promise<Content>;
+  /** Returns the value of `key`, through the shard cache, or undefined if `table` lacks it. */
+  readRecord: <Value>(table: ShardedTable<Value>, key: string) => Promise<Value | undefined>;
+}
+
+/** The run-time half of one language. Its assets come from the builder in scripts/dictionary. */
+export interface LanguageDictionary {
+  /** `word` is in NFC, with straight apostrophes and hyphens. */
+  lookUpWord: (word: string, assets: AssetReader, accent: Accent) => Promise<WordLookup>;
+  loadPronunciations: (assets: AssetReader) => Promise<PronunciationTable>;
+}

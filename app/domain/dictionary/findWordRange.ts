@@ -1,0 +1,57 @@
+import { findTokenRanges } from '../text/findTokenRanges';
+import { isCharacterLanguage, type Language } from '../text/language';
+import type { CharRange } from '../text/types';
+import type { PronunciationTable } from './types';
+
+const SENTENCE_BOUNDARY_PATTERN = /[\n。！？]/;
+const WHITESPACE_PATTERN = /\s/;
+const HYPHEN_PATTERN = /^[-\u2010\u2011]$/;
+
+/** Returns the longest range around `charIndex` without a match of `boundaryPattern`. */
+function findContextRange(text: string, charIndex: number, boundaryPattern: RegExp): CharRange {
+  let charStart = charIndex;
+  let charEnd = charIndex;
+  while (charStart > 0 && !boundaryPattern.test(text.charAt(charStart - 1))) charStart -= 1;
+  while (charEnd < text.length && !boundaryPattern.test(text.charAt(charEnd))) charEnd += 1;
+  return { charStart, charEnd };
+}
+
+/** Returns the token ranges of `text`, with the parts of each hyphenated compound merged. */
+function findCompoundRanges(text: string, language: Language): CharRange[] {
+  const ranges: CharRange[] = [];
+  for (const range of findTokenRanges(text, language)) {
+    const previousRange = ranges.at(-1);
+    if (previousRange && HYPHEN_PATTERN.test(text.slice(previousRange.charEnd, range.charStart))) {
+      previousRange.charEnd = range.charEnd;
+    } else {
+      ranges.push(range);
+    }
+  }
+  return ranges;
+}
+
+/**
+ * Returns the printed word to look up for the token at `charIndex`: the covering dictionary word
+ * in Chinese and Japanese, and the token or its whole hyphenated compound elsewhere. The range is
+ * empty if `charIndex` is in no word.
+ */
+export function findWordRange(
+  text: string,
+  charIndex: number,
+  pronunciations: PronunciationTable,
+): CharRange {
+  const { language } = pronunciations;
+  const isSegmented = isCharacterLanguage(language);
+  const boundaryPattern = isSegmented ? SENTENCE_BOUNDARY_PATTERN : WHITESPACE_PATTERN;
+  const { charStart: offset, charEnd } = findContextRange(text, charIndex, boundaryPattern);
+  const context = text.slice(offset, charEnd);
+  const ranges = isSegmented
+    ? pronunciations.segmentWords(context)
+    : findCompoundRanges(context, language);
+
+  const wordRange = ranges.find(
+    (range) => offset + range.charStart <= charIndex && charIndex < offset + range.charEnd,
+  );
+  if (!wordRange) return { charStart: charIndex, charEnd: charIndex };
+  return { charStart: offset + wordRange.charStart, charEnd: offset + wordRange.charEnd };
+}

@@ -1,0 +1,53 @@
+import type { AssetReader, LanguageDictionary } from '../../domain/dictionary/LanguageDictionary';
+import { LANGUAGE_DICTIONARIES } from '../../domain/dictionary/languageDictionaries';
+import { normalizeSpelling } from '../../domain/dictionary/normalizeSpelling';
+import { findShardName, type ShardedTable } from '../../domain/dictionary/shardedTable';
+import type { PronunciationTable } from '../../domain/dictionary/types';
+import type { Language } from '../../domain/text/language';
+import { createPromiseCache } from './createPromiseCache';
+import type { Dictionary } from './Dictionary';
+
+type ReadAsset = (assetName: string) => Promise<string>;
+
+// These limits keep the cached data under 25 MB of heap.
+const MAX_CACHED_SHARDS = 24;
+const MAX_CACHED_PRONUNCIATION_TABLES = 1;
+
+function createAssetReader(readAsset: ReadAsset): AssetReader {
+  const getShard = createPromiseCache<Record<string, unknown>>(MAX_CACHED_SHARDS);
+
+  async function readJson<Content>(assetName: string): Promise<Content> {
+    return JSON.parse(await readAsset(assetName)) as Content;
+  }
+
+  async function readRecord<Value>(
+    table: ShardedTable<Value>,
+    key: string,
+  ): Promise<Value | undefined> {
+    const shardName = findShardName(table, key);
+    const shard = await getShard(shardName, () => readJson(shardName));
+    // A word such as "constructor" must not resolve to an inherited property.
+    return Object.hasOwn(shard, key) ? (shard[key] as Value) : undefined;
+  }
+
+  return { readJson, readRecord };
+}
+
+function getLanguageDictionary(language: Language): LanguageDictionary {
+  const languageDictionary = LANGUAGE_DICTIONARIES[language];
+  if (!languageDictionary) throw new Error(`No dictionary is registered for "${language}".`);
+  return languageDictionary;
+}
+
+/** `readAsset` returns the text of a generated asset. It is not called until the first request. */
+export function createDictionary(readAsset: ReadAsset): Dictionary {
+  const assets = createAssetReader(readAsset);
+  const getTable = createPromiseCache<PronunciationTable>(MAX_CACHED_PRONUNCIATION_TABLES);
+
+  return {
+    lookUpWord: (word, language, accent) =>
+      getLanguageDictionary(language).lookUpWord(normalizeSpelling(word), assets, accent),
+    loadPronunciations: (language) =>
+      getTable(language, () => getLanguageDictionary(language).loadPronunciations(assets)),
+  };
+}

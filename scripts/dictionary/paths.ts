@@ -1,0 +1,11 @@
+import path from 'node:path';
+
+const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
+
+export const GLOSSARY_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content', 'glossaries');
+export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'app', 'assets', 'dictionary');
+export const ASSET_EXTENSION = '.dict';
+
+export function getAssetPath(assetName: string): string {
+  return path.join(OUTPUT_DIRECTORY, assetName + ASSET_EXTENSION);
+}

@@ -1,0 +1,55 @@
+import type { TokenRange } from '../../text/types';
+import { createKeyedText } from '../keys/createKeyedText';
+import { createKeyFunction } from '../keys/createKeyFunction';
+import type { MatchKey, TextToken } from '../keys/types';
+import { getLanguageRules } from '../rules/getLanguageRules';
+import {
+  EMPTY_TRANSCRIPT,
+  tokenizeTranscript,
+  type Transcript,
+} from '../transcript/tokenizeTranscript';
+import type { MatcherOptions } from '../types';
+import { alignTokens, ROOT_NODE } from './alignTokens';
+import { createPassage } from './createPassage';
+import type { AlignmentNode, Match } from './types';
+
+/** Token indexes are relative to the start of the matcher's range. */
+export interface Alignment {
+  transcript: Transcript;
+  lastNode: AlignmentNode;
+  /** The matches in the part of the transcript that was realigned. */
+  newMatches: readonly Match[];
+}
+
+/** Returns the alignment of the transcript `text`, and leaves `previous` unchanged. */
+export type Aligner = (
+  previous: Alignment,
+  text: string,
+  ignoredRanges: readonly TokenRange[],
+) => Alignment;
+
+export const EMPTY_ALIGNMENT: Alignment = {
+  transcript: EMPTY_TRANSCRIPT,
+  lastNode: ROOT_NODE,
+  newMatches: [],
+};
+
+export function createAligner({ passage, range, pronunciations }: MatcherOptions): Aligner {
+  const rules = getLanguageRules(passage.language);
+  const computeKeys = createKeyFunction(rules, pronunciations);
+  const tokens = passage.tokens.slice(range.tokenStart, range.tokenEnd);
+  const keyedPassage = createPassage(passage.text, tokens, computeKeys, rules.jumpMatchCount);
+  const heardKeyCache = new WeakMap<TextToken, readonly MatchKey[]>();
+
+  return (previous, text, ignoredRanges) => {
+    const { transcript, unchangedCount } = tokenizeTranscript(
+      previous.transcript,
+      text,
+      passage.language,
+      ignoredRanges,
+    );
+    const heard = createKeyedText(text, transcript.tokens, computeKeys, heardKeyCache);
+    const texts = { passage: keyedPassage, heard };
+    return { transcript, ...alignTokens(texts, previous.lastNode, unchangedCount) };
+  };
+}

@@ -1,0 +1,69 @@
+import type { KeyedText, MatchKey } from '../keys/types';
+import type { Match, TextPair } from './types';
+
+/** Bounds the search, and allows for "one thousand nine hundred and ninety nine". */
+const MAX_KEY_COUNT = 10;
+const DIGIT_PATTERN = /\d/;
+
+interface Cursor {
+  source: KeyedText;
+  index: number;
+}
+
+/**
+ * Appends keys to `behind` until it has caught up with `ahead`, whose concatenated keys are longer
+ * by `surplus`. Returns each pair of cursors at which both concatenations are equal.
+ */
+function findEqualEnds(
+  ahead: Cursor,
+  behind: Cursor,
+  kind: MatchKey['kind'],
+  surplus: string,
+  keyCount: number,
+): Cursor[][] {
+  const ends: Cursor[][] = [];
+  if (keyCount > MAX_KEY_COUNT) return ends;
+  for (const key of behind.source.getKeys(behind.index)) {
+    if (key.kind !== kind || key.value[0] !== surplus[0]) continue;
+    const next = { source: behind.source, index: behind.index + key.tokenCount };
+    if (key.value === surplus) {
+      ends.push([ahead, next]);
+    } else if (surplus.startsWith(key.value)) {
+      ends.push(...findEqualEnds(ahead, next, kind, surplus.slice(key.value.length), keyCount + 1));
+    } else if (key.value.startsWith(surplus)) {
+      ends.push(...findEqualEnds(next, ahead, kind, key.value.slice(surplus.length), keyCount + 1));
+    }
+  }
+  return ends;
+}
+
+/**
+ * Returns the match that starts at `tokenStart` and `heardStart`, if any. Of several, it returns
+ * the longest, so that "6:00" covers both words of "six o'clock".
+ */
+export function matchTokens(
+  { passage, heard }: TextPair,
+  tokenStart: number,
+  heardStart: number,
+): Match | null {
+  const spelling = passage.tokens[tokenStart]?.normalized;
+  const heardSpelling = heard.tokens[heardStart]?.normalized;
+  if (spelling === undefined || heardSpelling === undefined) return null;
+
+  let longest: Match | null = null;
+  if (spelling === heardSpelling) {
+    longest = { tokenStart, tokenEnd: tokenStart + 1, heardStart, heardEnd: heardStart + 1 };
+    if (!DIGIT_PATTERN.test(spelling)) return longest;
+  }
+  const heardCursor = { source: heard, index: heardStart };
+  for (const key of passage.getKeys(tokenStart)) {
+    const passageCursor = { source: passage, index: tokenStart + key.tokenCount };
+    for (const cursors of findEqualEnds(passageCursor, heardCursor, key.kind, key.value, 1)) {
+      const tokenEnd = cursors.find(({ source }) => source === passage)?.index ?? tokenStart;
+      const heardEnd = cursors.find(({ source }) => source === heard)?.index ?? heardStart;
+      const isLonger = !longest || (tokenEnd - longest.tokenEnd || heardEnd - longest.heardEnd) > 0;
+      if (isLonger) longest = { tokenStart, tokenEnd, heardStart, heardEnd };
+    }
+  }
+  return longest;
+}

@@ -1,0 +1,28 @@
+import type { Token, TokenRange } from '../../text/types';
+import type { KeyedText } from '../keys/types';
+
+/** Passage tokens and the transcript tokens that sound the same. Both ranges are half-open. */
+export interface Match extends TokenRange {
+  heardStart: number;
+  heardEnd: number;
+}
+
+/** An accepted match. The links to `previous` form the whole alignment, so revisions share it. */
+export interface AlignmentNode extends Match {
+  previous: AlignmentNode | null;
+  /** The greatest `tokenEnd` so far. It exceeds `tokenEnd` while the reader rereads. */
+  furthestTokenEnd: number;
+  /** The unmatched transcript tokens since the last two consecutive matches. */
+  missCount: number;
+}
+
+export interface Passage extends KeyedText<Token> {
+  jumpMatchCount: number;
+  /** Returns each index at which the normalised tokens `first` and `second` are adjacent. */
+  findBigram: (first: string, second: string) => readonly number[];
+}
+
+export interface TextPair {
+  passage: Passage;
+  heard: KeyedText;
+}

@@ -1,0 +1,46 @@
+import { createAligner } from './alignment/createAligner';
+import { findSubstitutions } from './findSubstitutions';
+import { createSegmentTracker } from './transcript/createSegmentTracker';
+import type { Hypothesis, Matcher, MatcherOptions, MatchUpdate } from './types';
+
+/** Creates the matcher for one reading of `options.range`. See docs/matching.md. */
+export function createMatcher(options: MatcherOptions): Matcher {
+  const { tokenStart: rangeStart, tokenEnd: rangeEnd } = options.range;
+  const tokens = options.passage.tokens.slice(rangeStart, rangeEnd);
+  const tracker = createSegmentTracker(createAligner(options), options.passage.language);
+  const correctIndexes = new Set<number>();
+  let nextTokenIndex = rangeStart;
+  let substitutions: Map<number, string> | null = null;
+
+  function matchHypothesis(hypothesis: Hypothesis): MatchUpdate {
+    tracker.addHypothesis(hypothesis, false);
+    substitutions = null;
+    const { newMatches, lastNode } = tracker.getAlignment();
+    const correctTokenIndexes: number[] = [];
+    for (const { tokenStart, tokenEnd } of newMatches) {
+      for (let index = rangeStart + tokenStart; index < rangeStart + tokenEnd; index += 1) {
+        if (!correctIndexes.has(index)) correctTokenIndexes.push(index);
+        correctIndexes.add(index);
+      }
+    }
+    // The index moves only with a newly correct token, so revisions and rereading leave it alone.
+    if (correctTokenIndexes.length > 0) {
+      nextTokenIndex = rangeStart + lastNode.tokenEnd;
+      while (correctIndexes.has(nextTokenIndex)) nextTokenIndex += 1;
+    }
+    return { correctTokenIndexes, nextTokenIndex };
+  }
+
+  function getHeardText(tokenIndex: number): string | null {
+    if (correctIndexes.has(tokenIndex)) return null;
+    substitutions ??= findSubstitutions(tokens, tracker.getAlignment());
+    return substitutions.get(tokenIndex - rangeStart) ?? null;
+  }
+
+  return {
+    matchHypothesis,
+    ignoreHypothesis: (hypothesis) => tracker.addHypothesis(hypothesis, true),
+    endSegment: tracker.endSegment,
+    getHeardText,
+  };
+}

@@ -1,4 +1,4 @@
 export interface Clock {
-  /** Returns epoch milliseconds. */
-  getTime: () => number;
+  /** The returned date's time zone decides the local day and week. */
+  getNow: () => Date;
 }

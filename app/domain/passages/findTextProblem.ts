@@ -1,0 +1,27 @@
+import { CJK_LETTERS, findTokenRanges } from '../text/findTokenRanges';
+import type { Language } from '../text/language';
+import { sliceText } from '../text/ranges';
+import { splitText } from './splitText';
+
+export type TextProblem = 'empty' | 'noWords' | 'wrongScript';
+
+const LATIN_PATTERN = /\p{Script=Latin}/u;
+const SCRIPT_PATTERNS: Record<Language, RegExp> = {
+  en: LATIN_PATTERN,
+  es: LATIN_PATTERN,
+  fr: LATIN_PATTERN,
+  zh: /\p{Script=Han}/u,
+  ja: new RegExp(`[${CJK_LETTERS}]`, 'u'),
+  ko: /\p{Script=Hangul}/u,
+};
+
+/** Returns why the normalised `text` cannot be practised in `language`, or null if it can. */
+export function findTextProblem(text: string, language: Language): TextProblem | null {
+  if (text === '') return 'empty';
+  const hasPartWithoutTokens = splitText(text, language).some(
+    (part) => findTokenRanges(sliceText(text, part), language).length === 0,
+  );
+  if (hasPartWithoutTokens) return 'noWords';
+  const isWrongScript = /\p{L}/u.test(text) && !SCRIPT_PATTERNS[language].test(text);
+  return isWrongScript ? 'wrongScript' : null;
+}

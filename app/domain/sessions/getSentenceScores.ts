@@ -1,0 +1,31 @@
+import { getAccuracy } from './formulas';
+import type { WordResult } from './session';
+
+export interface SentenceScore {
+  sentenceIndex: number;
+  text: string;
+  /** Null if the reader did not reach the sentence. */
+  accuracy: number | null;
+}
+
+export function getSentenceScores(
+  text: string,
+  wordResults: readonly WordResult[],
+): SentenceScore[] {
+  const resultsBySentence = new Map<number, WordResult[]>();
+  for (const result of wordResults) {
+    const results = resultsBySentence.get(result.sentenceIndex) ?? [];
+    results.push(result);
+    resultsBySentence.set(result.sentenceIndex, results);
+  }
+
+  return Array.from(resultsBySentence, ([sentenceIndex, results]) => {
+    const correctCount = results.filter(({ status }) => status === 'correct').length;
+    const isReached = results.some(({ status }) => status !== 'pending');
+    return {
+      sentenceIndex,
+      text: text.slice(results[0]?.charStart, results.at(-1)?.charEnd),
+      accuracy: isReached ? getAccuracy(correctCount, results.length) : null,
+    };
+  });
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import type { SqlExecutor } from './Database';
+
+/** Returns the schema of a TEXT column that holds JSON. */
+export function createJsonSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Value> {
+  return z
+    .string()
+    .transform((json): unknown => JSON.parse(json))
+    .pipe(valueSchema);
+}
+
+/**
+ * Inserts `rows` with one statement. Each key is a column name, and an array is stored as JSON.
+ * `table` and the keys are written into the SQL, so they must not come from user input.
+ */
+export async function insertRows(
+  executor: SqlExecutor,
+  table: string,
+  rows: readonly object[],
+): Promise<void> {
+  if (rows[0] === undefined) return;
+  const columns = Object.keys(rows[0]);
+  const values = columns.map((column) => `value ->> '${column}'`);
+  await executor.runStatement(
+    `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { useColors } from '../theme';
+import { RADIUS, SIZE, SPACING } from '../tokens/dimensions';
+import { FONT_FAMILY, TEXT_VARIANTS } from '../tokens/typography';
+import { AppText } from './AppText';
+import { Column, Row } from './Stack';
+
+interface LabeledInputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  /** Shown opposite the label: "260 / 5,000". */
+  counter?: string;
+  error?: string;
+}
+
+export function LabeledInput({
+  label,
+  counter,
+  error,
+  ...inputProps
+}: LabeledInputProps): ReactElement {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const restingBorderColor = isFocused ? colors.accentText : colors.card;
+
+  return (
+    <Column gap="sm">
+      <Row justify="space-between">
+        <AppText variant="overline" tone="secondaryText">
+          {label}
+        </AppText>
+        <AppText variant="caption" tone="secondaryText">
+          {counter}
+        </AppText>
+      </Row>
+      <TextInput
+        {...inputProps}
+        aria-label={label}
+        placeholderTextColor={colors.secondaryText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          {
+            color: colors.text,
+            backgroundColor: colors.card,
+            borderColor: error === undefined ? restingBorderColor : colors.dangerText,
+          },
+        ]}
+      />
+      {error !== undefined && (
+        <AppText variant="secondary" tone="dangerText" role="alert">
+          {error}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: SIZE.button,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.tile,
+    borderWidth: 2,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: FONT_FAMILY.regular,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+  },
+  multiline: { height: 260, paddingVertical: SPACING.md, lineHeight: 26, textAlignVertical: 'top' },
+});

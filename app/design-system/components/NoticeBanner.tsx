@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../theme';
+import { RADIUS, SPACING } from '../tokens/dimensions';
+import { AppIcon, type AppIconName } from './AppIcon';
+import { AppText } from './AppText';
+import { PillButton, type ButtonAction } from './PillButton';
+import { Column } from './Stack';
+
+export interface Notice {
+  message: string;
+  tone?: 'info' | 'error' | 'success';
+  icon?: AppIconName;
+  action?: ButtonAction;
+}
+
+const DEFAULT_ICONS = {
+  info: 'information-circle',
+  error: 'alert-circle',
+  success: 'checkmark-circle',
+} as const;
+
+export function NoticeBanner({ message, tone = 'info', icon, action }: Notice): ReactElement {
+  const colors = useColors();
+  const { fill, text } = {
+    info: { fill: colors.card, text: colors.text },
+    error: colors.missed,
+    success: colors.correct,
+  }[tone];
+
+  return (
+    <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: fill }]}>
+      <AppIcon
+        name={icon ?? DEFAULT_ICONS[tone]}
+        color={tone === 'info' ? colors.accentText : text}
+      />
+      <Column isFlexible align="flex-start" gap="sm">
+        <AppText variant="secondary" color={text}>
+          {message}
+        </AppText>
+        {action && <PillButton {...action} isCompact />}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, borderRadius: RADIUS.tile },
+});

@@ -2,7 +2,7 @@ import type { TokenRange } from '../../text/types';
 import { createKeyedText } from '../keys/createKeyedText';
 import { createKeyFunction } from '../keys/createKeyFunction';
 import type { MatchKey, TextToken } from '../keys/types';
-import { getLanguageRules } from '../rules/getLanguageRules';
+import { LANGUAGE_RULES } from '../rules/languageRules';
 import {
   EMPTY_TRANSCRIPT,
   tokenizeTranscript,
@@ -35,7 +35,7 @@ export const EMPTY_ALIGNMENT: Alignment = {
 };
 
 export function createAligner({ passage, range, pronunciations }: MatcherOptions): Aligner {
-  const rules = getLanguageRules(passage.language);
+  const rules = LANGUAGE_RULES[passage.language];
   const computeKeys = createKeyFunction(rules, pronunciations);
   const tokens = passage.tokens.slice(range.tokenStart, range.tokenEnd);
   const keyedPassage = createPassage(passage.text, tokens, computeKeys, rules.jumpMatchCount);

@@ -1,5 +1,6 @@
 import type { PronunciationTable } from '../../dictionary/types';
 import { normalizeToken } from '../../text/normalizeToken';
+import { getSpokenForms } from '../rules/getSpokenForms';
 import type { LanguageRules, TokenContext } from '../rules/types';
 import type { KeyFunction, MatchKey, TextToken } from './types';
 
@@ -51,14 +52,10 @@ export function createKeyFunction(
   return (text, tokens, tokenIndex) => {
     const token = tokens[tokenIndex];
     if (!token) return [];
-    const context = getContext(text, token);
-    // Digits have no key as written, because "1 5" must not concatenate to "15".
-    const writtenKeys = /\d/.test(context.text) ? [] : getPhraseKeys(context.text, 1);
-    const spokenKeys = rules
-      .getSpokenForms(context)
+    return getSpokenForms(rules, getContext(text, token))
       .flatMap(({ words, extraLength }) =>
         getPhraseKeys(words, countTokens(tokens, tokenIndex, token.charEnd + extraLength)),
-      );
-    return [...writtenKeys, ...spokenKeys].filter((key) => key.value !== '');
+      )
+      .filter((key) => key.value !== '');
   };
 }

@@ -1,0 +1,52 @@
+import { toCardinal } from 'n2words/zh-Hans-CN';
+
+import { combinePhrases } from '../rules/combinePhrases';
+import type { TokenContext } from '../rules/types';
+import { spellDigits } from './spellNumeral';
+import type { NumberRules } from './types';
+
+const DIGIT_NAMES = ['零一二三四五六七八九', '〇一二三四五六七八九', '零幺二三四五六七八九'].map(
+  (names) => Array.from(names),
+);
+
+function spellCardinal(value: number): string {
+  return toCardinal(value, { formal: false }).replace(/^一十/, '十');
+}
+
+function spellInteger(value: number, { before, text }: TokenContext): string[] {
+  const cardinal = spellCardinal(value);
+  const phrases = [cardinal];
+  // 两 counts things, hundreds and thousands, but is never an ordinal.
+  if (!before.endsWith('第')) {
+    phrases.push(cardinal.replace(/^二$|(?<!十)二(?=[百千万亿])/g, '两'));
+    phrases.push(cardinal.replace(/(?<!十)二(?=[千万亿])/g, '两'));
+  }
+  if (value >= 100 && text === String(value)) phrases.push(...spellDigits(DIGIT_NAMES, text));
+  return [...new Set(phrases)];
+}
+
+function spellTime(hour: number, minute: number): string[] {
+  const hours = hour === 2 ? ['两', '二'] : [spellCardinal(hour)];
+  if (minute === 0) return combinePhrases(hours, ['点', '点钟', '点整', '时']);
+  const minuteCount = `${minute < 10 ? '零' : ''}${spellCardinal(minute)}`;
+  const minutes = [minuteCount, `${minuteCount}分`];
+  if (minute === 15) minutes.push('一刻');
+  if (minute === 30) minutes.push('半');
+  if (minute === 45) minutes.push('三刻');
+  return combinePhrases(hours, ['点', '时'], minutes);
+}
+
+export const CHINESE_NUMBERS: NumberRules = {
+  spellInteger,
+  spellTime,
+  digitNames: DIGIT_NAMES,
+  decimalWords: ['点'],
+  currencyNames: { '¥': ['元', '块', '日元'], $: ['美元'], '£': ['英镑'], '€': ['欧元'] },
+  priceTemplates: [],
+  symbolRules: [
+    { after: /^ ?%/, templates: ['百分之#'] },
+    { after: /^ ?°c/, templates: ['#摄氏度', '#度'] },
+    { after: /^ ?°/, templates: ['#度'] },
+    { after: /^ ?[-–~] ?(?=\d)/, templates: ['#到', '#至'] },
+  ],
+};

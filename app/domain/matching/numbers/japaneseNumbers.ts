@@ -1,0 +1,40 @@
+import { toCardinal } from 'n2words/ja-JP';
+
+import { combinePhrases } from '../rules/combinePhrases';
+import type { TokenContext } from '../rules/types';
+import { spellDigits } from './spellNumeral';
+import type { NumberRules } from './types';
+
+const DIGIT_NAMES = ['〇一二三四五六七八九', '零一二三四五六七八九'].map((names) =>
+  Array.from(names),
+);
+
+function spellInteger(value: number, { text }: TokenContext): string[] {
+  if (value === 0) return ['零', '〇', 'ゼロ'];
+  const cardinal = toCardinal(value);
+  const phrases = [cardinal, cardinal.replace(/(?<=^|[万億])千/g, '一千')];
+  if (value >= 100 && text === String(value)) phrases.push(...spellDigits(DIGIT_NAMES, text));
+  return [...new Set(phrases)];
+}
+
+function spellTime(hour: number, minute: number): string[] {
+  const hours = [`${toCardinal(hour)}時`];
+  if (minute === 0) return hours;
+  return combinePhrases(hours, [`${toCardinal(minute)}分`, ...(minute === 30 ? ['半'] : [])]);
+}
+
+export const JAPANESE_NUMBERS: NumberRules = {
+  spellInteger,
+  spellTime,
+  digitNames: DIGIT_NAMES,
+  decimalWords: ['点'],
+  currencyNames: { '¥': ['円'], $: ['ドル'], '£': ['ポンド'], '€': ['ユーロ'] },
+  priceTemplates: [],
+  symbolRules: [
+    // A counter changes the reading of its number, so both are looked up together: 一人, 三本.
+    { after: /^([\p{Script=Han}つ])/u, templates: ['#$1'] },
+    { after: /^ ?%/, templates: ['# パーセント'] },
+    { after: /^ ?°c?/, templates: ['# 度'] },
+    { after: /^[-–~〜](?=\d)/, templates: ['# から'] },
+  ],
+};

@@ -1,0 +1,101 @@
+import { ENGLISH_NUMBERS, spellSuffixedNumeral } from '../numbers/englishNumbers';
+import { createExpansionTable } from './createExpansionTable';
+import { getAmericanSpelling } from './getAmericanSpelling';
+import type { LanguageRules, TokenContext } from './types';
+
+const expandAbbreviation = createExpansionTable({
+  mr: 'mister',
+  mrs: 'missus|misses|missis',
+  ms: 'miz',
+  dr: 'doctor|drive',
+  prof: 'professor',
+  st: 'saint|street',
+  mt: 'mount',
+  rd: 'road',
+  ave: 'avenue',
+  jr: 'junior',
+  sr: 'senior',
+  capt: 'captain',
+  vs: 'versus',
+  etc: 'et cetera',
+  ok: 'okay',
+  alright: 'all right',
+  km: 'kilometers|kilometer',
+  cm: 'centimeters|centimeter',
+  mm: 'millimeters|millimeter',
+  kg: 'kilograms|kilogram|kilos|kilo',
+  mg: 'milligrams|milligram',
+  ml: 'milliliters|milliliter',
+  lb: 'pounds|pound',
+  lbs: 'pounds',
+  oz: 'ounces|ounce',
+  ft: 'feet|foot',
+  sq: 'square',
+  mph: 'miles per hour|miles an hour',
+  kph: 'kilometers per hour',
+  ii: 'two|the second',
+  iii: 'three|the third',
+  iv: 'four|the fourth',
+  viii: 'eight|the eighth',
+  jan: 'january',
+  feb: 'february',
+  aug: 'august',
+  sept: 'september',
+  oct: 'october',
+  nov: 'november',
+  dec: 'december',
+  "can't": 'cannot',
+  "won't": 'will not',
+  "shan't": 'shall not',
+  "let's": 'let us',
+});
+
+/** These are units only after a number. */
+const expandUnit = createExpansionTable({
+  m: 'meters|meter|million',
+  g: 'grams|gram',
+  l: 'liters|liter',
+  p: 'pence',
+  mi: 'miles|mile',
+  min: 'minutes|minute',
+  c: 'celsius|centigrade',
+  f: 'fahrenheit',
+});
+
+const expandClitic = createExpansionTable({
+  "n't": 'not',
+  "'m": 'am',
+  "'re": 'are',
+  "'ve": 'have',
+  "'ll": 'will',
+  "'d": 'would|had',
+  "'s": 'is|has',
+});
+
+/** After other words, 's is more likely to be possessive. */
+const CONTRACTION_PATTERN =
+  /^(?:(.+)(n't|'m|'re|'ve|'ll|'d)|(s?he|it|that|t?here|what|where|who|how)('s))$/;
+
+function expandContraction(text: string): string[] {
+  const [stem, clitic] = CONTRACTION_PATTERN.exec(text)?.slice(1).filter(Boolean) ?? [];
+  return stem && clitic ? expandClitic(clitic).map((word) => `${stem} ${word}`) : [];
+}
+
+function expandWord({ before, text }: TokenContext): readonly string[] {
+  const abbreviations = expandAbbreviation(text);
+  if (abbreviations.length > 0) return abbreviations;
+  const units = /\d ?°?$/.test(before) ? expandUnit(text) : [];
+  return [...units, ...expandContraction(text), ...spellSuffixedNumeral(text)];
+}
+
+export const ENGLISH_RULES: LanguageRules = {
+  jumpMatchCount: 3,
+  numbers: ENGLISH_NUMBERS,
+  // Other apostrophes change the sound: we'll and well.
+  getSpellingKey: (word) => getAmericanSpelling(word.replace(/'(?=s$|clock)/, '')),
+  expandWord,
+  wordRules: [
+    { before: /& ?$/, templates: ['and #'] },
+    { after: /^\/h\b/, templates: ['# per hour', '# an hour'] },
+  ],
+};

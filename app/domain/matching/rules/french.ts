@@ -1,0 +1,71 @@
+import { toCardinal, toOrdinal } from 'n2words/fr-FR';
+
+import { FRENCH_NUMBERS } from '../numbers/frenchNumbers';
+import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
+import { createExpansionTable } from './createExpansionTable';
+import type { LanguageRules, TokenContext } from './types';
+
+const expandAbbreviation = createExpansionTable({
+  m: 'monsieur|mètres|mètre',
+  mm: 'messieurs|millimètres|millimètre',
+  mr: 'monsieur',
+  mme: 'madame',
+  mlle: 'mademoiselle',
+  dr: 'docteur',
+  pr: 'professeur',
+  st: 'saint',
+  ste: 'sainte',
+  av: 'avenue|avant',
+  apr: 'après',
+  bd: 'boulevard',
+  etc: 'et cetera',
+  km: 'kilomètres|kilomètre',
+  cm: 'centimètres|centimètre',
+  kg: 'kilogrammes|kilogramme|kilos|kilo',
+  ml: 'millilitres',
+  km2: 'kilomètres carrés',
+  m2: 'mètres carrés',
+  '1er': 'premier',
+  ier: 'premier',
+  '1re': 'première',
+  '1ère': 'première',
+  '2nd': 'second',
+  '2nde': 'seconde',
+});
+
+/** These are units only after a number. */
+const expandUnit = createExpansionTable({
+  g: 'grammes|gramme',
+  l: 'litres|litre',
+  h: 'heures|heure',
+  min: 'minutes|minute',
+  c: 'celsius',
+  f: 'fahrenheit',
+});
+
+const ORDINAL_PATTERN = /^([1-9]\d{0,5}|[ivx]+)(?:e|[èe]me|ième)$/;
+const TIME_PATTERN = /^([01]?\d|2[0-3])h([0-5]\d)?$/;
+
+function spellOrdinal(text: string): string[] {
+  // "Vie" is far more often the noun than the sixth.
+  const numeral = text === 'vie' ? undefined : ORDINAL_PATTERN.exec(text)?.[1];
+  const value = numeral && (parseRomanNumeral(numeral) ?? Number(numeral));
+  return value ? [toOrdinal(value)] : [];
+}
+
+function expandWord({ before, text }: TokenContext): readonly string[] {
+  const [, hour, minute = 0] = TIME_PATTERN.exec(text) ?? [];
+  if (hour) return FRENCH_NUMBERS.spellTime(Number(hour), Number(minute));
+  const romanValue = parseRomanNumeral(text);
+  if (romanValue) return [toCardinal(romanValue)];
+  const units = /\d ?°?$/.test(before) ? expandUnit(text) : [];
+  return [...expandAbbreviation(text), ...units, ...spellOrdinal(text)];
+}
+
+export const FRENCH_RULES: LanguageRules = {
+  jumpMatchCount: 3,
+  numbers: FRENCH_NUMBERS,
+  getSpellingKey: (word) => word.replace(/'/g, ''),
+  expandWord,
+  wordRules: [{ after: /^\/h\b/, templates: ['# heure', '# par heure', "# à l'heure"] }],
+};

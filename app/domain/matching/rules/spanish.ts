@@ -1,0 +1,68 @@
+import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
+import { SPANISH_NUMBERS, spellOrdinal } from '../numbers/spanishNumbers';
+import { createExpansionTable } from './createExpansionTable';
+import type { LanguageRules, TokenContext } from './types';
+
+const expandAbbreviation = createExpansionTable({
+  sr: 'señor',
+  sra: 'señora',
+  srta: 'señorita',
+  sres: 'señores',
+  dr: 'doctor',
+  dra: 'doctora',
+  dña: 'doña',
+  prof: 'profesor|profesora',
+  ud: 'usted',
+  uds: 'ustedes',
+  av: 'avenida',
+  avda: 'avenida',
+  pág: 'página',
+  núm: 'número',
+  etc: 'etcétera',
+  ee: 'estados',
+  uu: 'unidos',
+  eeuu: 'estados unidos',
+  km: 'kilómetros|kilómetro',
+  cm: 'centímetros|centímetro',
+  mm: 'milímetros|milímetro',
+  kg: 'kilogramos|kilogramo|kilos|kilo',
+  ml: 'mililitros',
+  mph: 'millas por hora',
+  km2: 'kilómetros cuadrados',
+  m2: 'metros cuadrados',
+});
+
+/** These are units only after a number. */
+const expandUnit = createExpansionTable({
+  m: 'metros|metro',
+  g: 'gramos|gramo',
+  l: 'litros|litro',
+  h: 'horas|hora',
+  min: 'minutos|minuto',
+  c: 'celsius|centígrados',
+  f: 'fahrenheit',
+});
+
+/** NFKC has already turned º and ª into o and a. */
+const ORDINAL_PATTERN = /^([1-9]\d{0,2})(?:[oa]|er|[rdtmvn][oa])$/;
+const ORDINAL_MARK_PATTERN = /^(?:\.(?:[oa]|er)\b|°)/;
+
+function expandWord(context: TokenContext): readonly string[] {
+  const { before, text, after } = context;
+  const ordinalDigits = ORDINAL_PATTERN.exec(ORDINAL_MARK_PATTERN.test(after) ? `${text}o` : text);
+  if (ordinalDigits) return spellOrdinal(Number(ordinalDigits[1]));
+  // "Vi" is also a verb.
+  const romanValue = text === 'vi' && !before.endsWith('siglo ') ? null : parseRomanNumeral(text);
+  if (romanValue) {
+    return [...SPANISH_NUMBERS.spellInteger(romanValue, context), ...spellOrdinal(romanValue)];
+  }
+  return [...expandAbbreviation(text), ...(/\d ?°?$/.test(before) ? expandUnit(text) : [])];
+}
+
+export const SPANISH_RULES: LanguageRules = {
+  jumpMatchCount: 3,
+  numbers: SPANISH_NUMBERS,
+  getSpellingKey: (word) => word,
+  expandWord,
+  wordRules: [{ after: /^\/h\b/, templates: ['# por hora'] }],
+};

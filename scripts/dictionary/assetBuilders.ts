@@ -5,4 +5,6 @@ import type { AssetContents } from './writeAssets';
 export const ASSET_BUILDERS: Partial<Record<Language, () => Promise<AssetContents>>> = {
   // One line per language:
   // `zh: async () => (await import('./chinese/buildChineseAssets')).buildChineseAssets(),`
+  zh: async () => (await import('./chinese/buildChineseAssets')).buildChineseAssets(),
+  ja: async () => (await import('./japanese/buildJapaneseAssets')).buildJapaneseAssets(),
 };

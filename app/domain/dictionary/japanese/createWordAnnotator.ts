@@ -1,0 +1,70 @@
+import { UNKNOWN_ENTRY, type Morpheme } from '../segmentation/findCheapestPath';
+import { getEntryReading, type Lexicon } from '../segmentation/lexicon';
+import type { RubyAnnotation, WordSegment } from '../types';
+import { appendFurigana, extractFurigana, spellInKana } from './furigana';
+import type { MorphemeRole } from './japaneseAssets';
+import {
+  convertDigitsToKanji,
+  findLeadingNumber,
+  readCountedNumber,
+  readNumber,
+} from './numberReadings';
+
+const TRAILING_DIGITS_PATTERN = /[\d０-９]+(?= ?$)/;
+const MAX_DIGIT_COUNT = 6;
+
+/** Returns a function that gives a word's morphemes their furigana. */
+export function createWordAnnotator(
+  lexicon: Lexicon,
+  roles: readonly MorphemeRole[],
+): (text: string, word: readonly Morpheme[]) => WordSegment {
+  function annotateMorphemes(text: string, morphemes: readonly Morpheme[]): RubyAnnotation[] {
+    const annotations: RubyAnnotation[] = [];
+    for (const morpheme of morphemes) {
+      if (morpheme.entry !== UNKNOWN_ENTRY) {
+        appendFurigana(annotations, text, morpheme, getEntryReading(lexicon, morpheme.entry));
+      } else if (text[morpheme.charStart] === '々') {
+        appendFurigana(annotations, text, morpheme, annotations.at(-1)?.text ?? '');
+      }
+    }
+    return annotations;
+  }
+
+  /** Returns the reading of kanji numerals and their counter, or of a counter after digits. */
+  function readQuantity(text: string, charStart: number, last: Morpheme): string | null {
+    const number = findLeadingNumber(text.slice(charStart, last.charEnd));
+    if (charStart + number.length === last.charEnd) return readNumber(number);
+    if (roles[last.contextId] !== 'counter' || charStart + number.length !== last.charStart) {
+      return null;
+    }
+    const counter = text.slice(last.charStart, last.charEnd);
+    const reading = spellInKana(text, last, annotateMorphemes(text, [last]));
+    if (number) return readCountedNumber(number, counter, reading).join('');
+
+    const precedingText = text.slice(Math.max(0, charStart - MAX_DIGIT_COUNT), charStart);
+    const digits = TRAILING_DIGITS_PATTERN.exec(precedingText)?.[0];
+    return digits ? readCountedNumber(convertDigitsToKanji(digits), counter, reading)[1] : null;
+  }
+
+  return (text, word) => {
+    const first = word[0];
+    const last = word[word.length - 1];
+    if (!first || !last) throw new Error('word must have at least one morpheme.');
+    const { charStart } = first;
+    const segment = {
+      charStart,
+      charEnd: last.charEnd,
+      annotations: annotateMorphemes(text, word),
+    };
+
+    const role = roles[last.contextId];
+    if (role !== 'counter' && role !== 'numeral') return segment;
+    const reading = readQuantity(text, charStart, last);
+    const furigana = reading && extractFurigana(text.slice(charStart, last.charEnd), reading);
+    if (furigana) {
+      segment.annotations = [];
+      appendFurigana(segment.annotations, text, segment, furigana);
+    }
+    return segment;
+  };
+}

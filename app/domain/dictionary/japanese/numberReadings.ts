@@ -1,0 +1,100 @@
+function parseReadings(pairs: string): ReadonlyMap<string, string> {
+  return new Map(pairs.split(' ').map((pair) => pair.split(':') as [string, string]));
+}
+
+const NUMERAL_READINGS = parseReadings(
+  '〇:ぜろ 零:れい 一:いち 二:に 三:さん 四:よん 五:ご 六:ろく 七:なな 八:はち 九:きゅう 十:じゅう ' +
+    '百:ひゃく 千:せん 万:まん 億:おく 兆:ちょう 何:なん 数:すう 幾:いく',
+);
+const NUMERAL_PATTERN = new RegExp(`^[${[...NUMERAL_READINGS.keys()].join('')}]+`);
+const MULTIPLIERS = '百千万億兆';
+/** Native Japanese numbers. They apply only to the whole number: 一人, but not 十一人. */
+const NATIVE_READINGS = parseReadings(
+  '一人:ひと-り 二人:ふた-り 一つ:ひと-つ 二つ:ふた-つ 三つ:みっ-つ 四つ:よっ-つ 五つ:いつ-つ 六つ:むっ-つ ' +
+    '七つ:なな-つ 八つ:やっ-つ 九つ:ここの-つ 二日:ふつ-か 三日:みっ-か 四日:よっ-か 五日:いつ-か ' +
+    '六日:むい-か 七日:なの-か 八日:よう-か 九日:ここの-か 十日:とお-か 二十日:はつ-か ' +
+    '十四日:じゅうよっ-か 二十四日:にじゅうよっ-か 一晩:ひと-ばん 二晩:ふた-ばん 一粒:ひと-つぶ 一口:ひと-くち',
+);
+/** The reading of a number's last numeral before particular counters. */
+const IRREGULAR_NUMERALS: readonly [RegExp, string][] = [
+  [/^四[人時年円]/, 'よ'],
+  [/^四月/, 'し'],
+  [/^七[月時日]/, 'しち'],
+  [/^九[月時日]/, 'く'],
+];
+/** Lexicons list 分 as ぶん and 月 as つき too, but after a number these are far commoner. */
+const COUNTER_READINGS = parseReadings('月:がつ 日:にち 人:にん 時:じ 年:ねん 羽:わ 本:ほん 歩:ほ');
+const VOICED_AFTER_N_PATTERN = /^[三千万何][本匹杯百千軒]|^三階/;
+const DAKUTEN = '\u3099';
+const HANDAKUTEN = '\u309a';
+
+type ReadingPair = [numberReading: string, counterReading: string];
+
+function addSoundMark(reading: string, mark: string): string {
+  return (reading.charAt(0) + mark).normalize('NFC') + reading.slice(1);
+}
+
+/** `junction` is the last numeral followed by the counter's spelling. */
+function joinReadings(junction: string, numeral: string, counter: string): ReadingPair {
+  const irregularNumeral = IRREGULAR_NUMERALS.find(([pattern]) => pattern.test(junction));
+  if (irregularNumeral) return [irregularNumeral[1], counter];
+  if (VOICED_AFTER_N_PATTERN.test(junction)) return [numeral, addSoundMark(counter, DAKUTEN)];
+
+  const startsWithH = /^[はひふへほ]/.test(counter);
+  const plosiveCounter = startsWithH ? addSoundMark(counter, HANDAKUTEN) : counter;
+  const isGeminated =
+    (/^[一八十]/.test(junction) &&
+      /^[かきくけこさしすせそたちつてとぱぴぷぺぽ]/.test(plosiveCounter)) ||
+    (/^[六百]/.test(junction) && /^[かきくけこぱぴぷぺぽ]/.test(plosiveCounter));
+  if (isGeminated) return [`${numeral.slice(0, -1)}っ`, plosiveCounter];
+  const isPlosiveAfterN = /^[三四千万何][分歩泊発品]/.test(junction);
+  return [numeral, isPlosiveAfterN ? plosiveCounter : counter];
+}
+
+/** Returns the kanji numerals that `text` starts with, or an empty string. */
+export function findLeadingNumber(text: string): string {
+  return NUMERAL_PATTERN.exec(text)?.[0] ?? '';
+}
+
+/** Returns the reading of kanji numerals, with their sound changes: 六百 is ろっぴゃく. */
+export function readNumber(number: string): string {
+  const readings = [...number].map((numeral) => NUMERAL_READINGS.get(numeral) ?? '');
+  for (let index = 1; index < number.length; index += 1) {
+    const junction = number.slice(index - 1, index + 1);
+    if (MULTIPLIERS.indexOf(junction.charAt(1)) <= MULTIPLIERS.indexOf(junction.charAt(0)))
+      continue;
+    const [numeral = '', multiplier = ''] = readings.slice(index - 1);
+    readings.splice(index - 1, 2, ...joinReadings(junction, numeral, multiplier));
+  }
+  return readings.join('');
+}
+
+/** Returns the readings of `number` and `counter` when spoken together: いっ and ぴき for 一匹. */
+export function readCountedNumber(number: string, counter: string, reading: string): ReadingPair {
+  const counterHead = counter.charAt(0);
+  const nativeReading = NATIVE_READINGS.get(number + counterHead);
+  const tail = /^(?:日間|日目|人目|つ目)$/.test(counter)
+    ? reading.replace(/^(?:にち|にん|つ)/, '')
+    : '';
+  if (nativeReading && (counter.length === 1 || tail)) {
+    return `${nativeReading}${tail}`.split('-') as ReadingPair;
+  }
+  const numberReading = readNumber(number);
+  const lastNumeral = number.slice(-1);
+  const lastReading = NUMERAL_READINGS.get(lastNumeral) ?? '';
+  const [joinedNumeral, joinedCounter] = joinReadings(
+    lastNumeral + counter,
+    numberReading.slice(-lastReading.length),
+    COUNTER_READINGS.get(counter) ?? reading,
+  );
+  return [numberReading.slice(0, -lastReading.length) + joinedNumeral, joinedCounter];
+}
+
+/** Returns kanji numerals that affect a counter as `digits` do: all of 1 to 99, else the last. */
+export function convertDigitsToKanji(digits: string): string {
+  const value = Number(digits.normalize('NFKC'));
+  const tens = Math.floor(value / 10) % 10;
+  const hundreds = value < 100 ? '' : value % 1000 === 0 ? '千' : '百';
+  const tensText = tens === 0 ? '' : `${' 　二三四五六七八九'.charAt(tens).trim()}十`;
+  return hundreds + tensText + ' 一二三四五六七八九'.charAt(value % 10).trim() || '零';
+}

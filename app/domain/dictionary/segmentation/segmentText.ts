@@ -1,0 +1,40 @@
+import { CJK_LETTERS, findTokenRanges } from '../../text/findTokenRanges';
+import type { CharRange } from '../../text/types';
+import type { WordSegment } from '../types';
+
+const LETTER_RUN_PATTERN = new RegExp(String.raw`([${CJK_LETTERS}]+)\p{M}*`, 'gu');
+const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
+
+/** Appends a segment for each Latin word or number between two runs. */
+function appendOtherTokens(segments: WordSegment[], gap: string, gapStart: number): void {
+  if (!WORD_CHARACTER_PATTERN.test(gap)) return;
+  for (const { charStart, charEnd } of findTokenRanges(gap, 'en')) {
+    segments.push({
+      charStart: gapStart + charStart,
+      charEnd: gapStart + charEnd,
+      annotations: [],
+    });
+  }
+}
+
+/** Splits `text` into words, calling `segmentRun` for each run of Chinese or Japanese letters. */
+export function segmentText(
+  text: string,
+  segmentRun: (text: string, run: CharRange) => WordSegment[],
+): WordSegment[] {
+  const segments: WordSegment[] = [];
+  let gapStart = 0;
+  for (const match of text.matchAll(LETTER_RUN_PATTERN)) {
+    const charStart = match.index;
+    appendOtherTokens(segments, text.slice(gapStart, charStart), gapStart);
+    const charEnd = charStart + (match[1] ?? '').length;
+    for (const segment of segmentRun(text, { charStart, charEnd })) segments.push(segment);
+
+    // A combining mark or variation selector belongs to the token that it follows.
+    gapStart = charStart + match[0].length;
+    const lastSegment = segments[segments.length - 1];
+    if (lastSegment) lastSegment.charEnd = gapStart;
+  }
+  appendOtherTokens(segments, text.slice(gapStart), gapStart);
+  return segments;
+}

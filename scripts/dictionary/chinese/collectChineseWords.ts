@@ -1,0 +1,104 @@
+import { pinyin as findPinyin } from 'pinyin-pro';
+
+import type { PartOfSpeech } from '../../../app/domain/dictionary/types';
+import { readGlossary } from '../readGlossary';
+import { inferPartOfSpeech } from './inferPartOfSpeech';
+import { normalizePinyin, readCedict, type CedictEntry } from './readCedict';
+import { readJiebaWords, type JiebaWord } from './readJiebaWords';
+
+export interface ChineseWord {
+  /** In Simplified characters. */
+  headword: string;
+  pinyin: string;
+  partOfSpeech: PartOfSpeech;
+  definitions: readonly string[];
+  frequency: number;
+  tier: 'glossary' | 'everyday' | 'minor';
+  /** Orders the words of one spelling, the lowest first. */
+  rank: number;
+}
+
+const UNLISTED_FREQUENCY = 2;
+const MIN_GLOSSARY_FREQUENCY = 300;
+const MAX_UNLISTED_LENGTH = 3;
+const TIER_RANKS = { everyday: 100_000, minor: 200_000 };
+/** Characters that Hong Kong and older books print in place of CC-CEDICT's Traditional ones. */
+const REGIONAL_VARIANTS = ['裡裏', '為爲', '著着', '臺台', '麼麽', '線綫', '眾衆', '吃喫', '床牀'];
+
+function listSpellings({ simplified, traditional }: CedictEntry): Set<string> {
+  const variants = REGIONAL_VARIANTS.filter((pair) => traditional.includes(pair.charAt(0)))
+    // 著 is also a Simplified character, read zhù, which has no variant.
+    .filter((pair) => !simplified.includes('著') || pair !== '著着')
+    .map((pair) => traditional.replaceAll(pair.charAt(0), pair.charAt(1)));
+  return new Set([simplified, traditional, ...variants]);
+}
+
+function readGlossaryWords(jiebaWords: Map<string, JiebaWord>): Map<string, ChineseWord[]> {
+  const words = new Map<string, ChineseWord[]>();
+  readGlossary('zh').forEach(({ headword, reading, partOfSpeech, definitions }, rank) => {
+    const pinyin = normalizePinyin(headword, reading ?? '');
+    if (pinyin.split(' ').length !== headword.length) {
+      throw new Error(`Glossary headword ${headword} needs one syllable per character: ${pinyin}`);
+    }
+    const frequency = Math.max(jiebaWords.get(headword)?.frequency ?? 0, MIN_GLOSSARY_FREQUENCY);
+    const word = { headword, pinyin, partOfSpeech, definitions, frequency, rank };
+    words.set(headword, [...(words.get(headword) ?? []), { ...word, tier: 'glossary' }]);
+  });
+  return words;
+}
+
+/** Dictionaries differ on the neutral tones of a compound, so they are ignored in the comparison. */
+function isSameReading(word: ChineseWord, entry: CedictEntry): boolean {
+  if (word.pinyin === entry.pinyin) return true;
+  const syllables = entry.pinyin.split(' ');
+  const isSameSyllable = (first: string, second = ''): boolean =>
+    first === second || (first.slice(0, -1) === second.slice(0, -1) && /5/.test(first + second));
+  return (
+    syllables.length > 1 &&
+    word.pinyin.split(' ').every((syllable, index) => isSameSyllable(syllable, syllables[index]))
+  );
+}
+
+function convertEntry(entry: CedictEntry, jiebaWord: JiebaWord | undefined): ChineseWord {
+  const { simplified: headword, pinyin, definitions, everydaySenseCount, isName } = entry;
+  const tier = everydaySenseCount > 0 ? 'everyday' : 'minor';
+  const isUsualReading =
+    headword.length === 1 &&
+    pinyin === findPinyin(headword, { toneType: 'num', v: true }).replace('0', '5');
+  return {
+    headword,
+    pinyin,
+    definitions,
+    partOfSpeech: inferPartOfSpeech(entry, jiebaWord?.tag),
+    frequency: jiebaWord?.frequency ?? UNLISTED_FREQUENCY,
+    tier,
+    rank: TIER_RANKS[tier] - everydaySenseCount - (isUsualReading ? 100 : 0) + (isName ? 50 : 0),
+  };
+}
+
+/** Returns the words of each Simplified or Traditional spelling, the likeliest first. */
+export function collectChineseWords(): Map<string, ChineseWord[]> {
+  const jiebaWords = readJiebaWords();
+  const glossaryWords = readGlossaryWords(jiebaWords);
+  const wordsBySpelling = new Map(glossaryWords);
+
+  for (const entry of readCedict()) {
+    const { simplified, definitions } = entry;
+    const jiebaWord = jiebaWords.get(simplified);
+    const overrides = glossaryWords.get(simplified)?.filter((word) => isSameReading(word, entry));
+    const isRare = !jiebaWord && simplified.length > MAX_UNLISTED_LENGTH;
+    // A character without a suitable definition is kept for its pinyin.
+    const isUndefined = definitions.length === 0 && simplified.length > 1;
+    if (!overrides?.length && (isRare || isUndefined)) continue;
+
+    const words = overrides?.length ? overrides : [convertEntry(entry, jiebaWord)];
+    for (const spelling of listSpellings(entry)) {
+      const distinctWords = new Set([...(wordsBySpelling.get(spelling) ?? []), ...words]);
+      wordsBySpelling.set(spelling, [...distinctWords]);
+    }
+  }
+  for (const words of wordsBySpelling.values()) {
+    words.sort((first, second) => first.rank - second.rank);
+  }
+  return wordsBySpelling;
+}

@@ -7,7 +7,7 @@ import { writeAssetModules, writeAssets } from './writeAssets';
 
 async function buildLanguage(language: Language): Promise<void> {
   const startTime = performance.now();
-  const byteCount = writeAssets(language, (await ASSET_BUILDERS[language]?.()) ?? {});
+  const byteCount = writeAssets(language, await ASSET_BUILDERS[language]());
   const seconds = (performance.now() - startTime) / 1000;
   console.log(`${language}: ${(byteCount / 1e6).toFixed(1)} MB in ${seconds.toFixed(1)} s`);
 }

@@ -1,9 +1,8 @@
-import type { AssetReader, LanguageDictionary } from '../../domain/dictionary/LanguageDictionary';
+import type { AssetReader } from '../../domain/dictionary/LanguageDictionary';
 import { LANGUAGE_DICTIONARIES } from '../../domain/dictionary/languageDictionaries';
 import { normalizeSpelling } from '../../domain/dictionary/normalizeSpelling';
 import { findShardName, type ShardedTable } from '../../domain/dictionary/shardedTable';
 import type { PronunciationTable } from '../../domain/dictionary/types';
-import type { Language } from '../../domain/text/language';
 import { createPromiseCache } from './createPromiseCache';
 import type { Dictionary } from './Dictionary';
 
@@ -33,12 +32,6 @@ function createAssetReader(readAsset: ReadAsset): AssetReader {
   return { readJson, readRecord };
 }
 
-function getLanguageDictionary(language: Language): LanguageDictionary {
-  const languageDictionary = LANGUAGE_DICTIONARIES[language];
-  if (!languageDictionary) throw new Error(`No dictionary is registered for "${language}".`);
-  return languageDictionary;
-}
-
 /** `readAsset` returns the text of a generated asset. It is not called until the first request. */
 export function createDictionary(readAsset: ReadAsset): Dictionary {
   const assets = createAssetReader(readAsset);
@@ -46,8 +39,8 @@ export function createDictionary(readAsset: ReadAsset): Dictionary {
 
   return {
     lookUpWord: (word, language, accent) =>
-      getLanguageDictionary(language).lookUpWord(normalizeSpelling(word), assets, accent),
+      LANGUAGE_DICTIONARIES[language].lookUpWord(normalizeSpelling(word), assets, accent),
     loadPronunciations: (language) =>
-      getTable(language, () => getLanguageDictionary(language).loadPronunciations(assets)),
+      getTable(language, () => LANGUAGE_DICTIONARIES[language].loadPronunciations(assets)),
   };
 }

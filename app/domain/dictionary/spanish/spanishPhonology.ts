@@ -1,0 +1,71 @@
+import { applyReplacements, type Replacement } from '../applyReplacements';
+import { formatIpa } from '../formatIpa';
+
+const WORD_PATTERN = /^[a-zñáéíóúü]+$/;
+const ONSET_PATTERN = /^(?:[pbfkɡ][ɾl]|[td]ɾ|tʃ|[^jw])?[jw]?$/;
+const VOWELS = 'aeiou';
+const ACCENTED_VOWELS = 'áéíóú';
+
+/** Castilian spelling rules, with ll and y merged. Each phoneme is one character. */
+const SPELLING_RULES: readonly Replacement[] = [
+  [/^(m[eé]|te(?=xa[sn])|oa)x(?=ic|a)/, '$1j'],
+  [/^x/, 's'],
+  [/xc(?=[eiéí])/g, 'ksθ'],
+  [/x/g, 'ks'],
+  [/ch/g, 'ʧ'],
+  [/^sh/, 'ʃ'],
+  [/^p(?=s)/, ''],
+  [/ll(?!$)|(?:^hi|y)(?=[aeiouáéíóú])/g, 'ʝ'],
+  [/z|c(?=[eiéí])/g, 'θ'],
+  [/qu(?=[eiéí])|c?k|[cq]/g, 'k'],
+  [/j|g(?=[eiéí])/g, 'x'],
+  [/gu(?=[eiéí])|g/g, 'ɡ'],
+  [/r/g, 'ɾ'],
+  [/ɾɾ|(?<=^|[nls])ɾ/g, 'r'],
+  [/v/g, 'b'],
+  [/ñ/g, 'ɲ'],
+  [/y/g, 'i'],
+  [/[üw]/g, 'u'],
+  [/h/g, ''],
+  [/([bdflmpst])\1/g, '$1'],
+];
+const GLIDE_RULES: readonly Replacement[] = [
+  [/i(?=[aeouáéóú])|(?<=[aeoáéó])i/g, 'j'],
+  [/u(?=[aeioáéíó])|(?<=[aeoáéó])u/g, 'w'],
+];
+
+function removeAccent(symbol: string): string {
+  return VOWELS[ACCENTED_VOWELS.indexOf(symbol)] ?? symbol;
+}
+
+function findStressIndex(word: string, symbols: string[]): number {
+  const accentIndex = symbols.findIndex((symbol) => ACCENTED_VOWELS.includes(symbol));
+  if (accentIndex >= 0 && !word.endsWith('mente')) return accentIndex;
+  const vowelIndexes = symbols.flatMap((symbol, index) => (VOWELS.includes(symbol) ? [index] : []));
+  return vowelIndexes.at(/[aeiou][ns]?$/.test(word) ? -2 : -1) ?? -1;
+}
+
+/** Returns the phonemic IPA of a lower-case `word`, or null if it has other than Spanish letters. */
+export function getSpanishIpa(word: string): string | null {
+  if (!WORD_PATTERN.test(word)) return null;
+  const symbols = [...applyReplacements(applyReplacements(word, SPELLING_RULES), GLIDE_RULES)];
+  const stressIndex = findStressIndex(word, symbols);
+  const ipa = formatIpa(
+    symbols.map(removeAccent).map((symbol, index) => ({
+      symbol: symbol === 'ʧ' ? 'tʃ' : symbol,
+      isVowel: VOWELS.includes(symbol),
+      stressMark: index === stressIndex ? 'ˈ' : '',
+    })),
+    ONSET_PATTERN,
+  );
+  return ipa === '' ? null : ipa;
+}
+
+/** The key omits stress, as scoring ignores accents. m and n are one phoneme before b or p. */
+export function findSpanishSoundKeys(word: string): string[] {
+  if (!WORD_PATTERN.test(word)) return [];
+  const soundKey = applyReplacements(word, SPELLING_RULES)
+    .replace(/[áéíóú]/g, removeAccent)
+    .replace(/m(?=[bp])/g, 'n');
+  return soundKey === '' ? [] : [soundKey];
+}

@@ -1,0 +1,35 @@
+import {
+  ENGLISH_SOUNDS_ASSET,
+  ENGLISH_TABLES,
+} from '../../../app/domain/dictionary/english/englishTables';
+import { createFormAssets, createFormIndex } from '../createFormAssets';
+import { createSoundTable } from '../createSoundTable';
+import { readGlossary } from '../readGlossary';
+import { readWordList } from '../readWordList';
+import type { AssetContents } from '../writeAssets';
+import { createEnglishInflector } from './createEnglishInflector';
+import { createWordNetEntries } from './createWordNetEntries';
+import { getEnglishSoundKey } from './englishIpa';
+import { readCmuDictionary } from './readCmuDictionary';
+import { transcribeEnglish } from './transcribeEnglish';
+
+export async function buildEnglishAssets(): Promise<AssetContents> {
+  const glossary = readGlossary('en');
+  const cmuDictionary = await readCmuDictionary();
+  const knownWords = new Set([
+    ...readWordList('en', 'commonWords'),
+    ...readWordList('en', 'wikipedia'),
+    ...cmuDictionary.keys(),
+  ]);
+  const entries = [...glossary, ...createWordNetEntries(knownWords, glossary)];
+  const formIndex = createFormIndex(entries, createEnglishInflector(knownWords));
+  const { uk, us } = await transcribeEnglish([...formIndex.keys()], cmuDictionary);
+
+  function getIpas(key: string): string[] {
+    return [...new Set([uk.get(key), us.get(key)?.[0]])].filter((ipa) => ipa !== undefined);
+  }
+  return {
+    ...createFormAssets(ENGLISH_TABLES, entries, formIndex, getIpas),
+    [ENGLISH_SOUNDS_ASSET]: createSoundTable(us, getEnglishSoundKey),
+  };
+}

@@ -1,0 +1,71 @@
+import type { DictionaryEntry, PartOfSpeech } from '../../../app/domain/dictionary/types';
+import { groupValues } from '../groupValues';
+import { readWordNet, type WordNetSense } from './readWordNet';
+
+const LEMMA_PATTERN = /^[a-z]{2,}(?:['-][a-z]+)*$/;
+/** Words whose everyday use is obscene, although WordNet marks few of their senses. */
+const OBSCENE_WORD_PATTERN =
+  /fuck|shit|^(?:cunt|piss|wank|nigg[ae]r?s?$|slut|whor(?:e|ish)|twat|dildo|blowjob|ars?se?holes?|bitch|fag(?:got)?$|boob|tits?$|titty|dick$|horny|arse$|bugger|bollock|porn)/;
+const CONTENT_PARTS_OF_SPEECH: readonly PartOfSpeech[] = ['noun', 'verb', 'adjective', 'adverb'];
+const MAX_DEFINITION_COUNT = 3;
+
+function selectSenses(senses: readonly WordNetSense[]): WordNetSense[] {
+  const acceptableSenses = senses.filter(({ isOffensive }) => !isOffensive);
+  if (acceptableSenses.length * 2 < senses.length) return [];
+  const personCount = senses.filter(({ isPerson }) => isPerson).length;
+  return acceptableSenses.filter(({ headword, isPerson, tagCount }) => {
+    // Without corpus evidence, a two-letter word is a symbol, and a shared surname is ambiguous.
+    const needsEvidence = headword.length <= 2 || (isPerson && personCount > 1);
+    return tagCount > 0 || !needsEvidence;
+  });
+}
+
+/**
+ * The glossary replaces WordNet for its parts of speech. Of a glossary word, WordNet adds only
+ * other parts of speech in real use, and nothing to a function word or a name: "I" is not iodine.
+ */
+function isSuperseded(sense: WordNetSense, glossaryEntries: readonly DictionaryEntry[]): boolean {
+  return glossaryEntries.some(
+    ({ headword, partOfSpeech }) =>
+      (headword === sense.headword && partOfSpeech === sense.partOfSpeech) ||
+      (sense.headword !== sense.headword.toLowerCase() && headword !== headword.toLowerCase()) ||
+      (partOfSpeech !== 'name' && !CONTENT_PARTS_OF_SPEECH.includes(partOfSpeech)) ||
+      (partOfSpeech !== 'name' && sense.tagCount === 0 && sense.partOfSpeech !== 'verb'),
+  );
+}
+
+function createEntries(senses: readonly WordNetSense[]): DictionaryEntry[] {
+  const groups = groupValues(senses.map((sense) => [sense.headword + sense.partOfSpeech, sense]));
+  return [...groups.values()].flatMap((group) =>
+    group.slice(0, 1).map(({ headword, partOfSpeech }) => ({
+      headword,
+      reading: null,
+      partOfSpeech,
+      definitions: [...new Set(group.map(({ definition }) => definition))].slice(
+        0,
+        partOfSpeech === 'name' ? 1 : MAX_DEFINITION_COUNT,
+      ),
+    })),
+  );
+}
+
+/** Returns WordNet's entries for `words`, in their order, except those that `glossary` replaces. */
+export function createWordNetEntries(
+  words: ReadonlySet<string>,
+  glossary: readonly DictionaryEntry[],
+): DictionaryEntry[] {
+  const glossaryEntries = groupValues(
+    glossary.map((entry) => [entry.headword.toLowerCase(), entry]),
+  );
+  const senses = readWordNet(
+    (lemma) => words.has(lemma) && LEMMA_PATTERN.test(lemma) && !OBSCENE_WORD_PATTERN.test(lemma),
+  );
+  const lemmaSenses = groupValues(senses.map((sense) => [sense.headword.toLowerCase(), sense]));
+  return [...words].flatMap((word) =>
+    createEntries(
+      selectSenses(lemmaSenses.get(word) ?? []).filter(
+        (sense) => !isSuperseded(sense, glossaryEntries.get(word) ?? []),
+      ),
+    ),
+  );
+}

@@ -1,0 +1,27 @@
+import { getLookupKey } from '../../../app/domain/dictionary/getLookupKey';
+import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
+import type { LefffForm } from './readLefff';
+
+/** Returns the regular forms of a noun or adjective that Lefff lacks. */
+function getRegularForms(lemma: string, isAdjective: boolean): string[] {
+  const plural = /[sxz]$/.test(lemma) ? lemma : lemma + (/[ae]u$/.test(lemma) ? 'x' : 's');
+  if (!isAdjective || lemma.endsWith('e')) return [plural];
+  const feminine = `${lemma.replace(/[eo]n$/, '$&n')}e`;
+  return [plural, feminine, `${feminine}s`];
+}
+
+export function getFrenchInflections(
+  { headword, partOfSpeech }: DictionaryEntry,
+  lefff: ReadonlyMap<string, readonly LefffForm[]>,
+): string[] {
+  const lemma = getLookupKey(headword);
+  const lemmaForms = lefff.get(lemma) ?? [];
+  const forms = lemmaForms.filter((form) => form.partOfSpeech === partOfSpeech);
+  if (partOfSpeech === 'determiner' || partOfSpeech === 'pronoun') {
+    // Lefff gives unrelated words one lemma, such as "mes" and "son".
+    return forms.map(({ key }) => key).filter((key) => key.startsWith(lemma.slice(0, -1)));
+  }
+  if (forms.length > 0) return forms.map(({ key }) => key);
+  if (!['noun', 'adjective', 'number'].includes(partOfSpeech)) return [];
+  return getRegularForms(lemma, partOfSpeech !== 'noun');
+}

@@ -1,5 +1,5 @@
 import { findNextMatch } from './findNextMatch';
-import { findPrecedingMatches } from './findPrecedingMatches';
+import { findPrecedingMatches, findReassignedMatches } from './findPrecedingMatches';
 import type { AlignmentNode, Match, TextPair } from './types';
 
 /** A new token can complete a run or a number that began this many tokens earlier. */
@@ -12,7 +12,8 @@ export const ROOT_NODE: AlignmentNode = {
   heardEnd: 0,
   previous: null,
   furthestTokenEnd: 0,
-  missCount: 0,
+  // Nothing shows yet that the reader is on the text.
+  missCount: 1,
 };
 
 function appendMatch(previous: AlignmentNode, match: Match): AlignmentNode {
@@ -48,8 +49,8 @@ export function alignTokens(
     const match = findNextMatch(texts, lastNode, heardIndex);
     if (match) {
       const matches = [...findPrecedingMatches(texts, lastNode, match), match];
+      newMatches.push(...findReassignedMatches(texts, lastNode, matches[0] ?? match), ...matches);
       lastNode = matches.reduce(appendMatch, lastNode);
-      newMatches.push(...matches);
     }
     heardIndex = match?.heardEnd ?? heardIndex + 1;
   }

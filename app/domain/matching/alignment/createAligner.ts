@@ -1,6 +1,6 @@
 import type { TokenRange } from '../../text/types';
 import { createKeyedText } from '../keys/createKeyedText';
-import { createKeyFunction } from '../keys/createKeyFunction';
+import { createKeyFunctions } from '../keys/createKeyFunctions';
 import type { MatchKey, TextToken } from '../keys/types';
 import { LANGUAGE_RULES } from '../rules/languageRules';
 import {
@@ -36,9 +36,13 @@ export const EMPTY_ALIGNMENT: Alignment = {
 
 export function createAligner({ passage, range, pronunciations }: MatcherOptions): Aligner {
   const rules = LANGUAGE_RULES[passage.language];
-  const computeKeys = createKeyFunction(rules, pronunciations);
+  const { computePassageKeys, computeHeardKeys } = createKeyFunctions(
+    passage,
+    rules,
+    pronunciations,
+  );
   const tokens = passage.tokens.slice(range.tokenStart, range.tokenEnd);
-  const keyedPassage = createPassage(passage.text, tokens, computeKeys, rules.jumpMatchCount);
+  const keyedPassage = createPassage(passage.text, tokens, computePassageKeys, rules);
   const heardKeyCache = new WeakMap<TextToken, readonly MatchKey[]>();
 
   return (previous, text, ignoredRanges) => {
@@ -48,7 +52,7 @@ export function createAligner({ passage, range, pronunciations }: MatcherOptions
       passage.language,
       ignoredRanges,
     );
-    const heard = createKeyedText(text, transcript.tokens, computeKeys, heardKeyCache);
+    const heard = createKeyedText(text, transcript.tokens, computeHeardKeys, heardKeyCache);
     const texts = { passage: keyedPassage, heard };
     return { transcript, ...alignTokens(texts, previous.lastNode, unchangedCount) };
   };

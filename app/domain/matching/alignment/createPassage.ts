@@ -1,6 +1,7 @@
 import type { Token } from '../../text/types';
 import { createKeyedText } from '../keys/createKeyedText';
 import type { KeyFunction } from '../keys/types';
+import type { LanguageRules } from '../rules/types';
 import type { Passage } from './types';
 
 function indexTokens(tokens: readonly Token[]): Map<string, number[]> {
@@ -17,12 +18,12 @@ export function createPassage(
   text: string,
   tokens: readonly Token[],
   computeKeys: KeyFunction,
-  jumpMatchCount: number,
+  rules: LanguageRules,
 ): Passage {
   const indexesBySpelling = indexTokens(tokens);
   return {
     ...createKeyedText(text, tokens, computeKeys, new WeakMap()),
-    jumpMatchCount,
+    rules,
     findBigram: (first, second) =>
       indexesBySpelling.get(first)?.filter((index) => tokens[index + 1]?.normalized === second) ??
       [],

@@ -2,29 +2,35 @@ import { matchTokens } from './matchTokens';
 import type { AlignmentNode, Match, TextPair } from './types';
 
 /** The number of tokens that a single word can skip. */
-export const LOOKAHEAD = 3;
-/** After this many unmatched words the reader is off the text, and one word is not evidence. */
+const LOOKAHEAD = 3;
+/** After this many unmatched words the reader is off the text, and one word is weak evidence. */
 const MAX_MISS_COUNT = 3;
+/** The expected word alone is enough for this long, because a reader retries a hard word. */
+const MAX_RETRY_COUNT = 6;
 const NEAR_DISTANCE = 8;
 const FAR_DISTANCE = 40;
-const MAX_RUN_LENGTH = 6;
+const MAX_RUN_WEIGHT = 6;
+const OFF_TEXT_RUN_WEIGHT = 2;
 /** Going back is preferred, so that a reread refrain is not taken for its next repetition. */
-const BACKWARD_DISTANCE_WEIGHT = 0.25;
+const BACKWARD_DISTANCE_FACTOR = 0.25;
 
-interface Candidate {
+/** Consecutive matches, starting with `match`. */
+interface Run {
   match: Match;
-  runLength: number;
-  cost: number;
+  weight: number;
+  tokenEnd: number;
 }
 
-function countConsecutiveMatches(texts: TextPair, firstMatch: Match): number {
-  let runLength = 0;
+function measureRun(texts: TextPair, firstMatch: Match): Run {
+  const { tokens, rules } = texts.passage;
+  const run = { match: firstMatch, weight: 0, tokenEnd: firstMatch.tokenEnd };
   let match: Match | null = firstMatch;
-  while (match && runLength < MAX_RUN_LENGTH) {
-    runLength += 1;
+  while (match && run.weight < MAX_RUN_WEIGHT) {
+    run.weight += rules.getTokenWeight?.(tokens[match.tokenStart]?.normalized ?? '') ?? 1;
+    run.tokenEnd = match.tokenEnd;
     match = matchTokens(texts, match.tokenEnd, match.heardEnd);
   }
-  return runLength;
+  return run;
 }
 
 function getCandidateIndexes(texts: TextPair, last: AlignmentNode, heardIndex: number): number[] {
@@ -39,20 +45,40 @@ function getCandidateIndexes(texts: TextPair, last: AlignmentNode, heardIndex: n
   return [...indexes.add(last.furthestTokenEnd)];
 }
 
-function getRequiredRunLength(
+function getDistanceCost(last: AlignmentNode, { match }: Run): number {
+  const offset = match.tokenStart - last.tokenEnd;
+  return offset < 0 ? -offset * BACKWARD_DISTANCE_FACTOR : offset;
+}
+
+function findBestRun(texts: TextPair, last: AlignmentNode, heardIndex: number): Run | null {
+  let best: Run | null = null;
+  for (const tokenIndex of getCandidateIndexes(texts, last, heardIndex)) {
+    const match = matchTokens(texts, tokenIndex, heardIndex);
+    if (!match) continue;
+    const run = measureRun(texts, match);
+    const isBetter: boolean =
+      !best ||
+      (run.weight - best.weight || getDistanceCost(last, best) - getDistanceCost(last, run)) > 0;
+    if (isBetter) best = run;
+  }
+  return best;
+}
+
+function hasEnoughEvidence(
   { passage }: TextPair,
   last: AlignmentNode,
-  match: Match,
+  { match, weight, tokenEnd }: Run,
   isOnText: boolean,
-): number {
+): boolean {
+  const { jumpWeight } = passage.rules;
   const offset = match.tokenStart - last.tokenEnd;
   const distance = offset < 0 ? -offset - 1 : offset;
   if (distance <= LOOKAHEAD || match.tokenStart === last.furthestTokenEnd) {
-    const isLastExpected = offset === 0 && match.tokenEnd === passage.tokens.length;
-    return isOnText || isLastExpected ? 1 : 2;
+    const isLastExpected = offset === 0 && tokenEnd === passage.tokens.length;
+    return isOnText || isLastExpected || weight >= OFF_TEXT_RUN_WEIGHT;
   }
-  if (distance <= NEAR_DISTANCE) return Math.max(2, passage.jumpMatchCount - 1);
-  return passage.jumpMatchCount + (distance > FAR_DISTANCE ? 1 : 0);
+  if (distance <= NEAR_DISTANCE) return weight >= Math.max(2, jumpWeight - 1);
+  return weight >= jumpWeight + (distance > FAR_DISTANCE ? 1 : 0);
 }
 
 /** Returns the match for the transcript token at `heardIndex`, if there is enough evidence. */
@@ -61,23 +87,14 @@ export function findNextMatch(
   last: AlignmentNode,
   heardIndex: number,
 ): Match | null {
-  const isOnText = last.missCount + heardIndex - last.heardEnd < MAX_MISS_COUNT;
-  const expectedMatch = matchTokens(texts, last.tokenEnd, heardIndex);
-  if (expectedMatch && isOnText) return expectedMatch;
-
-  let best: Candidate | null = null;
-  for (const tokenIndex of getCandidateIndexes(texts, last, heardIndex)) {
-    const match = matchTokens(texts, tokenIndex, heardIndex);
-    if (!match) continue;
-    const runLength = countConsecutiveMatches(texts, match);
-    const offset = tokenIndex - last.tokenEnd;
-    const cost = offset < 0 ? -offset * BACKWARD_DISTANCE_WEIGHT : offset;
-    if (!best || (runLength - best.runLength || best.cost - cost) > 0) {
-      best = { match, runLength, cost };
-    }
+  const gapLength = heardIndex - last.heardEnd;
+  const isOnText = last.missCount + gapLength < MAX_MISS_COUNT;
+  const isRetry = last.missCount === 0 && gapLength < MAX_RETRY_COUNT;
+  if (isOnText || isRetry || gapLength === 0) {
+    const expectedMatch = matchTokens(texts, last.tokenEnd, heardIndex);
+    if (expectedMatch) return expectedMatch;
   }
-  if (!best) return null;
-  return best.runLength >= getRequiredRunLength(texts, last, best.match, isOnText)
-    ? best.match
-    : null;
+
+  const run = findBestRun(texts, last, heardIndex);
+  return run && hasEnoughEvidence(texts, last, run, isOnText) ? run.match : null;
 }

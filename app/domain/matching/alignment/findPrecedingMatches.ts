@@ -1,21 +1,23 @@
 import { matchTokens } from './matchTokens';
 import type { AlignmentNode, Match, TextPair } from './types';
 
-const SEARCH_DISTANCE = 4;
+const SEARCH_DISTANCE = 8;
 
+/** Returns the match that is nearest to `next` and no earlier than the two minimum indexes. */
 function findMatchBefore(
   texts: TextPair,
   next: Match,
   minTokenIndex: number,
   minHeardIndex: number,
 ): Match | null {
-  for (let total = 2; total <= 2 * SEARCH_DISTANCE; total += 1) {
-    for (let distance = 1; distance < total; distance += 1) {
-      const tokenStart = next.tokenStart - distance;
+  const maxTokenDistance = Math.min(SEARCH_DISTANCE, next.tokenStart - minTokenIndex);
+  const maxHeardDistance = Math.min(SEARCH_DISTANCE, next.heardStart - minHeardIndex);
+  for (let total = 2; total <= maxTokenDistance + maxHeardDistance; total += 1) {
+    const firstDistance = Math.max(1, total - maxHeardDistance);
+    const lastDistance = Math.min(maxTokenDistance, total - 1);
+    for (let distance = firstDistance; distance <= lastDistance; distance += 1) {
       const heardStart = next.heardStart - (total - distance);
-      if (tokenStart < minTokenIndex || heardStart < minHeardIndex) continue;
-      if (distance > SEARCH_DISTANCE || total - distance > SEARCH_DISTANCE) continue;
-      const match = matchTokens(texts, tokenStart, heardStart);
+      const match = matchTokens(texts, next.tokenStart - distance, heardStart);
       if (match && match.tokenEnd <= next.tokenStart && match.heardEnd <= next.heardStart) {
         return match;
       }
@@ -32,6 +34,30 @@ export function findPrecedingMatches(texts: TextPair, last: AlignmentNode, next:
   while (match) {
     matches.unshift(match);
     match = findMatchBefore(texts, match, minTokenIndex, last.heardEnd);
+  }
+  return matches;
+}
+
+/**
+ * A skipped sentence often starts like the one that was read instead, and takes its first words.
+ * Returns the matches of those words with the sentence of `next`, the target of a jump.
+ */
+export function findReassignedMatches(texts: TextPair, last: AlignmentNode, next: Match): Match[] {
+  const { tokens } = texts.passage;
+  const sentenceIndex = tokens[next.tokenStart]?.sentenceIndex;
+  const isSameSentence = tokens[last.tokenStart]?.sentenceIndex === sentenceIndex;
+  if (isSameSentence || next.heardStart !== last.heardEnd) return [];
+
+  const matches: Match[] = [];
+  let tokenEnd = next.tokenStart;
+  for (let node = last; node.previous; node = node.previous) {
+    const tokenStart = tokenEnd - (node.tokenEnd - node.tokenStart);
+    const wasReread = node.tokenEnd <= node.previous.furthestTokenEnd;
+    if (tokens[tokenStart]?.sentenceIndex !== sentenceIndex && !wasReread) break;
+    const match = matchTokens(texts, tokenStart, node.heardStart);
+    if (match?.tokenEnd !== tokenEnd) break;
+    matches.unshift(match);
+    tokenEnd = tokenStart;
   }
   return matches;
 }

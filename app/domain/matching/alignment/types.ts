@@ -1,5 +1,6 @@
 import type { Token, TokenRange } from '../../text/types';
 import type { KeyedText } from '../keys/types';
+import type { LanguageRules } from '../rules/types';
 
 /** Passage tokens and the transcript tokens that sound the same. Both ranges are half-open. */
 export interface Match extends TokenRange {
@@ -17,7 +18,7 @@ export interface AlignmentNode extends Match {
 }
 
 export interface Passage extends KeyedText<Token> {
-  jumpMatchCount: number;
+  rules: LanguageRules;
   /** Returns each index at which the normalised tokens `first` and `second` are adjacent. */
   findBigram: (first: string, second: string) => readonly number[];
 }

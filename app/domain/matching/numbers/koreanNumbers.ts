@@ -25,9 +25,10 @@ function spellNative(value: number): string[] {
 function spellInteger(value: number, { after }: TokenContext): string[] {
   if (value === 0) return ['영', '공'];
   if (value === 1 && /^ ?번째/.test(after)) return ['첫'];
-  if (after.startsWith('월') && (value === 6 || value === 10)) return [value === 6 ? '유' : '시'];
   const cardinal = toCardinal(value);
   const sino = [cardinal, cardinal.replace(/^(?=[만억조])/, '일')];
+  // June and October drop a consonant: 유월, 시월.
+  if (after.startsWith('월') && (value === 6 || value === 10)) sino.push(value === 6 ? '유' : '시');
   if (SINO_COUNTER_PATTERN.test(after)) return sino;
   const isNativeOnly = value <= 12 && NATIVE_COUNTER_PATTERN.test(after);
   return [...new Set([...(isNativeOnly ? [] : sino), ...spellNative(value)])];

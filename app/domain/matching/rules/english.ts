@@ -48,6 +48,9 @@ const expandAbbreviation = createExpansionTable({
   "won't": 'will not',
   "shan't": 'shall not',
   "let's": 'let us',
+  gonna: 'going to',
+  wanna: 'want to',
+  gotta: 'got to',
 });
 
 /** These are units only after a number. */
@@ -89,12 +92,12 @@ function expandWord({ before, text }: TokenContext): readonly string[] {
 }
 
 export const ENGLISH_RULES: LanguageRules = {
-  jumpMatchCount: 3,
+  jumpWeight: 3,
   numbers: ENGLISH_NUMBERS,
   // Other apostrophes change the sound: we'll and well.
   getSpellingKey: (word) => getAmericanSpelling(word.replace(/'(?=s$|clock)/, '')),
   expandWord,
-  wordRules: [
+  contextRules: [
     { before: /& ?$/, templates: ['and #'] },
     { after: /^\/h\b/, templates: ['# per hour', '# an hour'] },
   ],

@@ -63,9 +63,9 @@ function expandWord({ before, text }: TokenContext): readonly string[] {
 }
 
 export const FRENCH_RULES: LanguageRules = {
-  jumpMatchCount: 3,
+  jumpWeight: 3,
   numbers: FRENCH_NUMBERS,
   getSpellingKey: (word) => word.replace(/'/g, ''),
   expandWord,
-  wordRules: [{ after: /^\/h\b/, templates: ['# heure', '# par heure', "# à l'heure"] }],
+  contextRules: [{ after: /^\/h\b/, templates: ['# heure', '# par heure', "# à l'heure"] }],
 };

@@ -47,6 +47,7 @@ function getNumberForms(rules: LanguageRules, context: TokenContext): SpokenForm
   return [
     ...phrases.map((words) => ({ words, extraLength: 0 })),
     ...applyContextRules(rules.numbers.symbolRules, context, phrases),
+    ...applyContextRules(rules.contextRules, context, phrases),
     ...spellPrice(rules.numbers, context),
   ];
 }
@@ -62,17 +63,15 @@ function getGroupedNumberForms(rules: LanguageRules, context: TokenContext): Spo
   }));
 }
 
-/** Returns the ways to say a token. Digits are always spelled out, so "1 5" is never "15". */
+/** Returns the ways to say a token, other than as it is written. */
 export function getSpokenForms(rules: LanguageRules, context: TokenContext): SpokenForm[] {
   if (DIGIT_PATTERN.test(context.text)) {
     return [...getNumberForms(rules, context), ...getGroupedNumberForms(rules, context)];
   }
   const isMixedScript = /[a-z][가-힣]/.test(context.text);
-  const phrases = isMixedScript
-    ? expandParts(rules, context)
-    : [context.text, ...rules.expandWord(context)];
+  const phrases = isMixedScript ? expandParts(rules, context) : rules.expandWord(context);
   return [
     ...phrases.map((words) => ({ words, extraLength: 0 })),
-    ...applyContextRules(rules.wordRules, context, phrases),
+    ...applyContextRules(rules.contextRules, context, [context.text, ...phrases]),
   ];
 }

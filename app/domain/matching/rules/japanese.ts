@@ -1,8 +1,10 @@
+import { createSoundKey, isKanaText } from '../../dictionary/japanese/kana';
 import { JAPANESE_NUMBERS } from '../numbers/japaneseNumbers';
 import { createExpansionTable } from './createExpansionTable';
-import type { LanguageRules, TokenContext } from './types';
+import type { CoveringWord, LanguageRules, Sound, SoundLookup, TokenContext } from './types';
 
-const KATAKANA_OFFSET = 0x60;
+/** The characters after a kanji that can belong to its word: 全て, 美味しい. */
+const WORD_TAIL_PATTERN = /^[\p{Script=Han}ぁ-ゖ]{1,3}/u;
 
 const expandAbbreviation = createExpansionTable({
   km: 'キロメートル|キロ',
@@ -14,37 +16,55 @@ const expandAbbreviation = createExpansionTable({
   ml: 'ミリリットル',
   ヶ: 'か',
   ヵ: 'か',
-  を: 'お',
 });
-
-/** The kana that ー can stand for, after each row of the syllabary. */
-const LONG_VOWELS: readonly (readonly [RegExp, readonly string[]])[] = [
-  [/[あかがさざただなはばぱまやらわぁゃ]$/, ['あ']],
-  [/[いきぎしじちにひびぴみりぃ]$/, ['い']],
-  [/[うくぐすずつぬふぶぷむゆるぅゅ]$/, ['う']],
-  [/[えけげせぜてでねへべぺめれぇ]$/, ['え', 'い']],
-  [/[おこごそぞとどのほぼぽもよろぉょ]$/, ['お', 'う']],
-];
-
-function getSpellingKey(word: string): string {
-  return word
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET))
-    .replace(/ぢ/g, 'じ')
-    .replace(/づ/g, 'ず');
-}
 
 function expandWord({ before, text }: TokenContext): readonly string[] {
   if (text === '々') return [before.slice(-1)];
-  if (text !== 'ー') return expandAbbreviation(text);
-  const precedingKana = getSpellingKey(before.slice(-1));
-  return LONG_VOWELS.find(([pattern]) => pattern.test(precedingKana))?.[1] ?? [];
+  if (text === 'ー') return [createSoundKey(before.slice(-1) + text).slice(1)];
+  if (text === 'は' && /こん(?:にち|ばん)$/.test(before)) return ['わ'];
+  return expandAbbreviation(text);
+}
+
+/** は and へ sound like わ and え only as particles, which only segmentation can tell. */
+function getKanaSounds(text: string): Sound[] {
+  return isKanaText(text) ? [{ key: createSoundKey(text), extraLength: 0 }] : [];
+}
+
+function getSoundsWithoutWord({ text, after }: TokenContext, lookUpSound: SoundLookup): Sound[] {
+  if (isKanaText(text)) return getKanaSounds(text);
+  const tail = WORD_TAIL_PATTERN.exec(after)?.[0] ?? '';
+  return Array.from({ length: tail.length + 1 }, (_, extraLength) =>
+    lookUpSound(text + tail.slice(0, extraLength)).map((key) => ({ key, extraLength })),
+  ).flat();
+}
+
+function getSoundsInWord(
+  { text }: TokenContext,
+  { text: word, offset, annotation }: CoveringWord,
+  lookUpSound: SoundLookup,
+): Sound[] {
+  const sounds = getKanaSounds(text);
+  if (annotation) {
+    const extraLength = annotation.charEnd - annotation.charStart - text.length;
+    sounds.push({ key: createSoundKey(annotation.text), extraLength });
+  }
+  // A longer word may have a second reading (明日), but a lone kanji has only that of its context.
+  if (offset === 0 && (word !== text || !annotation)) {
+    const extraLength = word.length - text.length;
+    sounds.push(...lookUpSound(word).map((key) => ({ key, extraLength })));
+  }
+  return sounds;
 }
 
 export const JAPANESE_RULES: LanguageRules = {
-  jumpMatchCount: 4,
+  jumpWeight: 4,
+  // Endings such as ています recur in any text, so a kana counts for less than a kanji.
+  getTokenWeight: (token) => (isKanaText(token) ? 0.5 : 1),
   numbers: JAPANESE_NUMBERS,
-  getSpellingKey,
+  getSpellingKey: createSoundKey,
   expandWord,
   // A long loanword is spelled with or without its last ー: コンピューター, コンピュータ.
-  wordRules: [{ before: /[ァ-ー]{3}$/, after: /^ー(?![ァ-ー])/, templates: ['#'] }],
+  contextRules: [{ before: /[ァ-ー]{3}$/, after: /^ー(?![ァ-ー])/, templates: ['#'] }],
+  getSoundsWithoutWord,
+  getSoundsInWord,
 };

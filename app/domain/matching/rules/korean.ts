@@ -1,6 +1,12 @@
 import { KOREAN_NUMBERS } from '../numbers/koreanNumbers';
 import { createExpansionTable } from './createExpansionTable';
-import type { LanguageRules } from './types';
+import type { LanguageRules, TokenContext } from './types';
+
+const LETTER_NAMES = (
+  '에이 비 씨 디 이 에프 지 에이치 아이 제이 케이 엘 엠 ' +
+  '엔 오 피 큐 알 에스 티 유 브이 더블유 엑스 와이 제트'
+).split(' ');
+const ACRONYM_PATTERN = /^[a-z]{1,4}$/;
 
 const expandAbbreviation = createExpansionTable({
   km: '킬로미터|킬로',
@@ -12,10 +18,23 @@ const expandAbbreviation = createExpansionTable({
   ml: '밀리리터',
 });
 
+function spellAcronym(text: string): string[] {
+  const names = Array.from(
+    text,
+    (letter) => LETTER_NAMES[letter.charCodeAt(0) - 'a'.charCodeAt(0)],
+  );
+  const acronym = names.join('');
+  return [acronym, acronym.replace(/씨/g, '시').replace(/브이/g, '비')];
+}
+
+function expandWord({ text }: TokenContext): readonly string[] {
+  return ACRONYM_PATTERN.test(text) ? [...expandAbbreviation(text), ...spellAcronym(text)] : [];
+}
+
 export const KOREAN_RULES: LanguageRules = {
-  jumpMatchCount: 2,
+  jumpWeight: 2,
   numbers: KOREAN_NUMBERS,
-  getSpellingKey: (word) => word,
-  expandWord: ({ text }) => expandAbbreviation(text),
-  wordRules: [],
+  getSpellingKey: (word) => word.replace(/'/g, ''),
+  expandWord,
+  contextRules: [],
 };

@@ -60,9 +60,9 @@ function expandWord(context: TokenContext): readonly string[] {
 }
 
 export const SPANISH_RULES: LanguageRules = {
-  jumpMatchCount: 3,
+  jumpWeight: 3,
   numbers: SPANISH_NUMBERS,
   getSpellingKey: (word) => word,
   expandWord,
-  wordRules: [{ after: /^\/h\b/, templates: ['# por hora'] }],
+  contextRules: [{ after: /^\/h\b/, templates: ['# por hora'] }],
 };

@@ -1,3 +1,4 @@
+import type { RubyAnnotation } from '../../dictionary/types';
 import type { NumberRules } from '../numbers/types';
 
 /** A token, or a part of one, with the text on either side of it, in lower case and NFKC. */
@@ -23,14 +24,40 @@ export interface ContextRule {
   templates: readonly string[];
 }
 
+/** A pronunciation of a token, together with the first `extraLength` characters after it. */
+export interface Sound {
+  key: string;
+  extraLength: number;
+}
+
+export type SoundLookup = (word: string) => readonly string[];
+
+/** The Chinese or Japanese dictionary word that contains a passage token. */
+export interface CoveringWord {
+  text: string;
+  /** The token's offset in `text`. */
+  offset: number;
+  /** The pinyin or furigana that starts at the token. */
+  annotation: RubyAnnotation | undefined;
+}
+
 export interface LanguageRules {
-  /** The number of consecutive matches that a jump of medium distance needs. */
-  jumpMatchCount: number;
+  /** The total weight of the consecutive matches that a jump of medium distance needs. */
+  jumpWeight: number;
+  /** Returns the weight of a normalised token as evidence of position. The default is 1. */
+  getTokenWeight?: (normalized: string) => number;
   numbers: NumberRules;
   /** Maps the spellings of one normalised word to a single key. */
   getSpellingKey: (normalized: string) => string;
   /** Returns the other ways to say an abbreviation, a contraction or an ordinal. */
   expandWord: (context: TokenContext) => readonly string[];
-  /** The rules for tokens without digits. */
-  wordRules: readonly ContextRule[];
+  contextRules: readonly ContextRule[];
+  /** Returns the sounds of a token whose word is unknown. The default is its own sound keys. */
+  getSoundsWithoutWord?: (context: TokenContext, lookUpSound: SoundLookup) => Sound[];
+  /** Returns the sounds of a passage character as part of `word`. */
+  getSoundsInWord?: (
+    context: TokenContext,
+    word: CoveringWord,
+    lookUpSound: SoundLookup,
+  ) => Sound[];
 }

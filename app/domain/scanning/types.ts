@@ -45,3 +45,19 @@ export interface PositionedText {
   text: string;
   wordBoxes: readonly WordBox[];
 }
+
+/** A printed line. Its word boxes index its own text. */
+export interface BlockLine extends PositionedText {
+  /** Whether the line ends only because it reached the margin, so that the text continues. */
+  isWrapped: boolean;
+}
+
+/** A paragraph, heading or instruction, which the learner can leave out as a whole. */
+export interface TextBlock {
+  id: string;
+  imageIndex: number;
+  box: Box;
+  text: string;
+  isHeading: boolean;
+  lines: readonly BlockLine[];
+}

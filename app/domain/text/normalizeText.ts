@@ -2,7 +2,7 @@ import { cleanCharacters } from './cleanCharacters';
 import type { Language } from './language';
 import { unwrapLines } from './unwrapLines';
 
-const INLINE_FURIGANA_PATTERN = /(\p{Script=Han})[（(《][\u3041-\u3096ー]+[）)》]/gu;
+export const INLINE_FURIGANA_PATTERN = /(\p{Script=Han})[（(《][\u3041-\u3096ー]+[）)》]/gu;
 
 /** Returns pasted or edited `text` in the form in which a passage stores it. */
 export function normalizeText(text: string, language: Language): string {

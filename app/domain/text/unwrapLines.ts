@@ -7,14 +7,15 @@ const MAXIMUM_VERSE_WIDTH = 60;
 const FULL_LINE_RATIO = 0.8;
 
 const WIDE_CHARACTER_PATTERN = /[\u3000-\u9fff\uac00-\ud7af\uff00-\uff60]/g;
-const SENTENCE_END_PATTERN = /[.!?…。！？]["'”’» 」』)]*$/;
-const INTERNAL_SENTENCE_END_PATTERN = /[\p{L}]{3}[.!?] \p{Lu}|다\. |。[^」”]/u;
-const CLAUSE_END_PATTERN = /[^\p{L}\p{N}-]$/u;
+export const SENTENCE_END_PATTERN = /[.!?…。！？]["'”’» 」』)]*$/;
+export const INTERNAL_SENTENCE_END_PATTERN = /[\p{L}]{3}[.!?] \p{Lu}|다\. |。[^」”]/u;
+export const CLAUSE_END_PATTERN = /[^\p{L}\p{N}-]$/u;
 /** A dialogue dash, a bullet, a list number or a speaker's name. */
-const ITEM_START_PATTERN = /^(?:[-–—•*·]|\d{1,2}[.)] |\p{Lu}[\p{L} ]{0,15}: |\p{Lo}{1,4}[:：])/u;
-const QUOTATION_START_PATTERN = /^["“‘«「]/;
+export const ITEM_START_PATTERN =
+  /^(?:[-–—•*·]|\d{1,2}[.)] |\p{Lu}[\p{L} ]{0,15}: |\p{Lo}{1,4}[:：])/u;
+export const QUOTATION_START_PATTERN = /^["“‘«「]/;
 
-function getWidth(line: string): number {
+export function getWidth(line: string): number {
   return line.length + (line.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
 }
 

@@ -1,0 +1,39 @@
+import type { Language } from '../text/language';
+import { ITEM_START_PATTERN } from '../text/unwrapLines';
+import { concatenateTexts } from './concatenateTexts';
+import { joinLines } from './joinLines';
+import type { BlockLine, PositionedText, TextBlock } from './types';
+
+const PARAGRAPH_SEPARATOR: PositionedText = { text: '\n\n', wordBoxes: [] };
+const LOWER_CASE_START_PATTERN = /^(?![a-z][.)] )\p{Ll}/u;
+
+/** Returns whether the last sentence of `block` continues in `nextBlock`. */
+function isContinued(block: TextBlock, nextBlock: TextBlock): boolean {
+  if (block.isHeading || nextBlock.isHeading) return false;
+  if (LOWER_CASE_START_PATTERN.test(nextBlock.text)) return !block.text.endsWith('.');
+  return block.lines.at(-1)?.isWrapped === true && !ITEM_START_PATTERN.test(nextBlock.text);
+}
+
+function groupParagraphs(blocks: readonly TextBlock[]): BlockLine[][] {
+  const paragraphs: BlockLine[][] = [];
+  let lines: BlockLine[] = [];
+  blocks.forEach((block, index) => {
+    const nextBlock = blocks[index + 1];
+    const isWrapped = nextBlock !== undefined && isContinued(block, nextBlock);
+    const lastLine = block.lines.at(-1);
+    lines.push(...block.lines.map((line) => (line === lastLine ? { ...line, isWrapped } : line)));
+    if (isWrapped) return;
+    paragraphs.push(lines);
+    lines = [];
+  });
+  return paragraphs;
+}
+
+/**
+ * Returns the passage that `blocks` form, with one word box for each token, or two if the token is
+ * split over lines. A sentence continues across columns, pages and blocks that were left out.
+ */
+export function composeText(blocks: readonly TextBlock[], language: Language): PositionedText {
+  const paragraphs = groupParagraphs(blocks).map((lines) => joinLines(lines, language));
+  return concatenateTexts(paragraphs.flatMap((text) => [PARAGRAPH_SEPARATOR, text]).slice(1));
+}

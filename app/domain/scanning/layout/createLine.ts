@@ -1,0 +1,41 @@
+import { CJK_LETTERS } from '../../text/findTokenRanges';
+import { isCharacterLanguage, type Language } from '../../text/language';
+import { getMedian, getQuantile } from './getQuantile';
+import type { Line, Word } from './types';
+
+/** Words without ascenders are low and stray marks are tall, so neither extreme is the height. */
+const HEIGHT_QUANTILE = 0.7;
+const CJK_CHARACTERS = String.raw`[${CJK_LETTERS}\u3000-\u303f\uff00-\uffef]`;
+const CJK_SPACE_PATTERN = new RegExp(` (?=${CJK_CHARACTERS})|(?<=${CJK_CHARACTERS}) `, 'gu');
+const NARROW_TERMINATOR_PATTERN = new RegExp(`(?<=[${CJK_LETTERS}] ?)[.!?](?!\\.)`, 'gu');
+const WIDE_TERMINATORS: Record<string, string> = { '.': '。', '!': '！', '?': '？' };
+
+/** Removes spaces. A narrow terminator is widened, as it needs a space to end a sentence. */
+function normalizeCjkSpacing(text: string): string {
+  return text
+    .replace(NARROW_TERMINATOR_PATTERN, (mark) => WIDE_TERMINATORS[mark] ?? mark)
+    .replace(CJK_SPACE_PATTERN, '');
+}
+
+/** Returns the line that `words` form. Its text differs from theirs in length only by spaces. */
+export function createLine(words: readonly Word[], language: Language): Line {
+  let text = '';
+  let left = Infinity;
+  let right = -Infinity;
+  for (const word of words) {
+    text += word.hasLeadingSpace && text !== '' ? ` ${word.text}` : word.text;
+    if (word.left < left) left = word.left;
+    if (word.right > right) right = word.right;
+  }
+  return {
+    text: isCharacterLanguage(language) ? normalizeCjkSpacing(text) : text,
+    words,
+    left,
+    right,
+    centerY: getMedian(words.map((word) => word.centerY)),
+    height: getQuantile(
+      words.map((word) => word.height),
+      HEIGHT_QUANTILE,
+    ),
+  };
+}

@@ -1,0 +1,81 @@
+import { findTokenRanges } from '../../text/findTokenRanges';
+import type { Language } from '../../text/language';
+import type { CharRange } from '../../text/types';
+import { getWidth } from '../../text/unwrapLines';
+import { mergeBoxes } from '../mergeBoxes';
+import type { Box, WordBox } from '../types';
+import { convertToBox, sliceRectangle } from './frame';
+import type { Frame, Line, Word } from './types';
+
+const OPENING_MARK_PATTERN = /[«“‘「『（(《¿¡]/;
+/** A gap-fill line is not punctuation of the word beside it. */
+const BLANK_PATTERN = /_|\.{4}/;
+
+/** Returns the range of each token extended over its punctuation, so that the ranges tile `text`. */
+function getCoverEnd(text: string, token: CharRange, nextToken: CharRange | undefined): number {
+  if (!nextToken) return text.length;
+  if (nextToken.charStart - token.charEnd === 0) return token.charEnd;
+  const gap = text.slice(token.charEnd, nextToken.charStart);
+  if (gap === ' ') return token.charEnd;
+  const openingIndex = gap.search(OPENING_MARK_PATTERN);
+  if (openingIndex >= 0) return token.charEnd + openingIndex;
+  return token.charEnd + (gap.includes(' ') ? gap.lastIndexOf(' ') : gap.length);
+}
+
+/** Returns the offset of each character of `text` as a fraction of its printed length. */
+function getFractions(text: string): number[] {
+  const width = getWidth(text);
+  const isUniform = width === text.length || width === text.length * 2;
+  // A final full stop or comma leaves the second half of its cell empty.
+  const inkWidth = text.length > 1 && /[。、，]$/.test(text) ? width - 1 : width;
+  const fractions = [0];
+  let offset = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    offset += isUniform ? width / text.length : getWidth(text.charAt(index));
+    fractions.push(Math.min(1, offset / inkWidth));
+  }
+  return fractions;
+}
+
+function createWordSlicer(word: Word, frame: Frame): (start: number, end: number) => Box {
+  let fractions: number[] | undefined;
+  return (start, end) => {
+    if (start <= 0 && end >= word.text.length) return word.box;
+    fractions ??= getFractions(word.text);
+    return convertToBox(sliceRectangle(word, fractions[start] ?? 0, fractions[end] ?? 1), frame);
+  };
+}
+
+/** Returns a box for each token of `line`, which also covers the token's punctuation. */
+export function createTokenBoxes(
+  line: Line,
+  frame: Frame,
+  imageIndex: number,
+  language: Language,
+): WordBox[] {
+  const { text } = line;
+  const tokens = findTokenRanges(text, language);
+  const coverEnds = tokens.map((token, index) => getCoverEnd(text, token, tokens[index + 1]));
+  const boxes: Box[] = [];
+  let tokenIndex = 0;
+  let wordEnd = 0;
+
+  for (const word of line.words) {
+    const wordStart = text[wordEnd] === ' ' ? wordEnd + 1 : wordEnd;
+    wordEnd = wordStart + word.text.length;
+    if (BLANK_PATTERN.test(word.text) && !/[\p{L}\p{N}]/u.test(word.text)) continue;
+    const sliceWord = createWordSlicer(word, frame);
+    for (let start = wordStart; start < wordEnd && tokens.length > 0;) {
+      while ((coverEnds[tokenIndex] ?? Infinity) <= start) tokenIndex += 1;
+      const end = Math.min(wordEnd, coverEnds[tokenIndex] ?? wordEnd);
+      const box = sliceWord(start - wordStart, end - wordStart);
+      const previousBox = boxes[tokenIndex];
+      boxes[tokenIndex] = previousBox ? mergeBoxes(previousBox, box) : box;
+      start = end;
+    }
+  }
+  return boxes.map(({ x, y, w, h }, index) => {
+    const { charStart = 0, charEnd = 0 } = tokens[index] ?? {};
+    return { charStart, charEnd, imageIndex, x, y, w, h };
+  });
+}

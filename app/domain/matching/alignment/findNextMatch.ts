@@ -10,7 +10,8 @@ const MAX_RETRY_COUNT = 6;
 const NEAR_DISTANCE = 8;
 const FAR_DISTANCE = 40;
 const MAX_RUN_WEIGHT = 6;
-const OFF_TEXT_RUN_WEIGHT = 2;
+/** Two matches, of which one may be a common word. */
+const MIN_RUN_WEIGHT = 1.5;
 /** Going back is preferred, so that a reread refrain is not taken for its next repetition. */
 const BACKWARD_DISTANCE_FACTOR = 0.25;
 
@@ -73,12 +74,13 @@ function hasEnoughEvidence(
   const { jumpWeight } = passage.rules;
   const offset = match.tokenStart - last.tokenEnd;
   const distance = offset < 0 ? -offset - 1 : offset;
+  // A run that reaches the end of the range can grow no longer.
+  const isComplete = tokenEnd === passage.tokens.length;
   if (distance <= LOOKAHEAD || match.tokenStart === last.furthestTokenEnd) {
-    const isLastExpected = offset === 0 && tokenEnd === passage.tokens.length;
-    return isOnText || isLastExpected || weight >= OFF_TEXT_RUN_WEIGHT;
+    return isOnText || weight >= MIN_RUN_WEIGHT || (isComplete && offset === 0);
   }
-  if (distance <= NEAR_DISTANCE) return weight >= Math.max(2, jumpWeight - 1);
-  return weight >= jumpWeight + (distance > FAR_DISTANCE ? 1 : 0);
+  if (distance <= NEAR_DISTANCE) return weight >= Math.max(MIN_RUN_WEIGHT, jumpWeight - 1);
+  return weight >= jumpWeight + (distance > FAR_DISTANCE && !isComplete ? 1 : 0);
 }
 
 /** Returns the match for the transcript token at `heardIndex`, if there is enough evidence. */

@@ -37,6 +37,7 @@ export const SPANISH_NUMBERS: NumberRules = {
   spellTime,
   digitNames: ['cero uno dos tres cuatro cinco seis siete ocho nueve'.split(' ')],
   decimalWords: ['coma', 'punto', 'con'],
+  readsHundredthsAsPair: true,
   currencyNames: {
     $: ['dólares', 'dólar', 'de dólares', 'pesos', 'peso'],
     '£': ['libras', 'libra'],
@@ -44,7 +45,6 @@ export const SPANISH_NUMBERS: NumberRules = {
     '¥': ['yenes'],
   },
   priceTemplates: [
-    '# ¢',
     '# $ ¢',
     '# $ con ¢',
     '# $ con ¢ céntimos',

@@ -40,7 +40,9 @@ function spellDecimal(
   const fractions = spellDigits(rules.digitNames, fraction);
   if (!fraction.startsWith('0'))
     fractions.push(...spellIntegerDigits(rules, fraction, partContext));
-  return combinePhrases(spellIntegerDigits(rules, integer, partContext), rules.decimalWords, [
+  const isWordOptional = rules.readsHundredthsAsPair && fraction.length === 2;
+  const decimalWords = isWordOptional ? [...rules.decimalWords, ''] : rules.decimalWords;
+  return combinePhrases(spellIntegerDigits(rules, integer, partContext), decimalWords, [
     ...new Set(fractions),
   ]);
 }

@@ -7,6 +7,8 @@ export interface NumberRules {
   /** The words for the digits 0 to 9, as read one at a time. */
   digitNames: readonly (readonly string[])[];
   decimalWords: readonly string[];
+  /** Whether two decimal digits can follow the integer directly: 1,80 is "uno ochenta". */
+  readsHundredthsAsPair?: boolean;
   /** The words for each currency symbol. */
   currencyNames: Readonly<Record<string, readonly string[]>>;
   /** The ways to say a price, where `#` is the whole amount, `$` the currency and `¢` the cents. */

@@ -1,3 +1,4 @@
+import { applyToneSandhi } from '../../dictionary/chinese/applyToneSandhi';
 import { CHINESE_NUMBERS } from '../numbers/chineseNumbers';
 import { createExpansionTable } from './createExpansionTable';
 import type { CoveringWord, LanguageRules, Sound, SoundLookup, TokenContext } from './types';
@@ -15,24 +16,42 @@ const expandAbbreviation = createExpansionTable({
   〇: '零',
 });
 
+/** Adds the tone that is pronounced before `nextSyllable`: 你好 is ní hǎo, and 一样 is yí yàng. */
+function addToneSandhi(
+  { before, text, after }: TokenContext,
+  syllable: string,
+  nextSyllable: string | undefined,
+): string[] {
+  if (syllable.endsWith('3') && nextSyllable?.endsWith('3')) {
+    return [syllable, syllable.replace('3', '2')];
+  }
+  const spoken = applyToneSandhi(before + text + after, before.length, syllable, nextSyllable);
+  return spoken === syllable ? [syllable] : [syllable, spoken];
+}
+
+function getSoundsWithoutWord(context: TokenContext, lookUpSound: SoundLookup): Sound[] {
+  const nextSyllable = lookUpSound(context.after.charAt(0))[0];
+  return lookUpSound(context.text)
+    .flatMap((syllable) => addToneSandhi(context, syllable, nextSyllable))
+    .map((key) => ({ key, extraLength: 0 }));
+}
+
 /** Selects a character's reading by its word: 行 is hang2 in 银行, and xing2 in 行走. */
 function getSoundsInWord(
-  { text, after }: TokenContext,
+  context: TokenContext,
   word: CoveringWord,
   lookUpSound: SoundLookup,
 ): Sound[] {
   const keys = lookUpSound(word.text).flatMap((wordKey) => {
-    const [syllable, nextSyllable = lookUpSound(after.charAt(0))[0]] =
+    const [syllable, nextSyllable = lookUpSound(context.after.charAt(0))[0]] =
       wordKey.match(SYLLABLE_PATTERN)?.slice(word.offset) ?? [];
     if (!syllable) return [];
-    const toneless = syllable.slice(0, -1);
+    if (!syllable.endsWith('5')) return addToneSandhi(context, syllable, nextSyllable);
     // Alone, a neutral-tone character is listed with its full tone: the second 妈 of 妈妈.
-    if (syllable.endsWith('5')) {
-      return [syllable, ...lookUpSound(text).filter((key) => key.slice(0, -1) === toneless)];
-    }
-    // A third tone is pronounced as a second before another third.
-    const hasSandhi = syllable.endsWith('3') && nextSyllable?.endsWith('3');
-    return hasSandhi ? [syllable, `${toneless}2`] : [syllable];
+    const fullTones = lookUpSound(context.text).filter(
+      (key) => key.slice(0, -1) === syllable.slice(0, -1),
+    );
+    return [syllable, ...fullTones];
   });
   return keys.map((key) => ({ key, extraLength: 0 }));
 }
@@ -43,5 +62,6 @@ export const CHINESE_RULES: LanguageRules = {
   getSpellingKey: (word) => word,
   expandWord: ({ text }) => expandAbbreviation(text),
   contextRules: [],
+  getSoundsWithoutWord,
   getSoundsInWord,
 };

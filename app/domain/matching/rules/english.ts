@@ -1,5 +1,6 @@
 import { ENGLISH_NUMBERS, spellSuffixedNumeral } from '../numbers/englishNumbers';
 import { createExpansionTable } from './createExpansionTable';
+import { createTokenWeigher } from './createTokenWeigher';
 import { getAmericanSpelling } from './getAmericanSpelling';
 import type { LanguageRules, TokenContext } from './types';
 
@@ -92,7 +93,10 @@ function expandWord({ before, text }: TokenContext): readonly string[] {
 }
 
 export const ENGLISH_RULES: LanguageRules = {
-  jumpWeight: 3,
+  jumpWeight: 2.5,
+  getTokenWeight: createTokenWeigher(
+    'the a an of in on to into at for with and that this is was are be it i you he she we they what do have',
+  ),
   numbers: ENGLISH_NUMBERS,
   // Other apostrophes change the sound: we'll and well.
   getSpellingKey: (word) => getAmericanSpelling(word.replace(/'(?=s$|clock)/, '')),

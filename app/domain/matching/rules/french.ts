@@ -3,7 +3,8 @@ import { toCardinal, toOrdinal } from 'n2words/fr-FR';
 import { FRENCH_NUMBERS } from '../numbers/frenchNumbers';
 import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
 import { createExpansionTable } from './createExpansionTable';
-import type { LanguageRules, TokenContext } from './types';
+import { createTokenWeigher } from './createTokenWeigher';
+import type { LanguageRules, Sound, SoundLookup, TokenContext } from './types';
 
 const expandAbbreviation = createExpansionTable({
   m: 'monsieur|mètres|mètre',
@@ -18,7 +19,7 @@ const expandAbbreviation = createExpansionTable({
   av: 'avenue|avant',
   apr: 'après',
   bd: 'boulevard',
-  etc: 'et cetera',
+  etc: 'et cetera|et cætera',
   km: 'kilomètres|kilomètre',
   cm: 'centimètres|centimètre',
   kg: 'kilogrammes|kilogramme|kilos|kilo',
@@ -62,10 +63,37 @@ function expandWord({ before, text }: TokenContext): readonly string[] {
   return [...expandAbbreviation(text), ...units, ...spellOrdinal(text)];
 }
 
+/** Names and rare words are not in the table, so their silent letters are removed by rule. */
+function respellWord(word: string): string {
+  return word
+    .replace(/(?<=^|')h/, '')
+    .replace(/^c(?=[eéèiy])/, 's')
+    .replace(/(?<![aeou])y/g, 'i')
+    .replace(/([bdfmnprt]|(?<!i)l)\1/g, '$1')
+    .replace(/(?<=[^']{5})s$/, '');
+}
+
+function getSoundsWithoutWord({ text }: TokenContext, lookUpSound: SoundLookup): Sound[] {
+  const keys = lookUpSound(text);
+  // The brackets keep a respelling apart from the table's keys.
+  return (keys.length > 0 ? keys : [`<${respellWord(text)}>`]).map((key) => ({
+    key,
+    extraLength: 0,
+  }));
+}
+
 export const FRENCH_RULES: LanguageRules = {
-  jumpWeight: 3,
+  jumpWeight: 2.5,
+  getTokenWeight: createTokenWeigher(
+    'le la les un une de du des a au en dans sur pour et que qui est il elle se ne pas',
+  ),
   numbers: FRENCH_NUMBERS,
   getSpellingKey: (word) => word.replace(/'/g, ''),
   expandWord,
-  contextRules: [{ after: /^\/h\b/, templates: ['# heure', '# par heure', "# à l'heure"] }],
+  contextRules: [
+    { after: /^\/h\b/, templates: ['# heure', '# par heure', "# à l'heure"] },
+    // The minutes of "22 h 00" are silent.
+    { before: /\d ?$/, after: /^ 00\b/, templates: ['#'] },
+  ],
+  getSoundsWithoutWord,
 };

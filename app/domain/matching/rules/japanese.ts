@@ -1,6 +1,7 @@
 import { createSoundKey, isKanaText } from '../../dictionary/japanese/kana';
 import { JAPANESE_NUMBERS } from '../numbers/japaneseNumbers';
 import { createExpansionTable } from './createExpansionTable';
+import { WEAK_TOKEN_WEIGHT } from './createTokenWeigher';
 import type { CoveringWord, LanguageRules, Sound, SoundLookup, TokenContext } from './types';
 
 /** The characters after a kanji that can belong to its word: 全て, 美味しい. */
@@ -59,7 +60,7 @@ function getSoundsInWord(
 export const JAPANESE_RULES: LanguageRules = {
   jumpWeight: 4,
   // Endings such as ています recur in any text, so a kana counts for less than a kanji.
-  getTokenWeight: (token) => (isKanaText(token) ? 0.5 : 1),
+  getTokenWeight: (token) => (isKanaText(token) ? WEAK_TOKEN_WEIGHT : 1),
   numbers: JAPANESE_NUMBERS,
   getSpellingKey: createSoundKey,
   expandWord,

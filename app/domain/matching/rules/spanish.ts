@@ -1,6 +1,7 @@
 import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
 import { SPANISH_NUMBERS, spellOrdinal } from '../numbers/spanishNumbers';
 import { createExpansionTable } from './createExpansionTable';
+import { createTokenWeigher } from './createTokenWeigher';
 import type { LanguageRules, TokenContext } from './types';
 
 const expandAbbreviation = createExpansionTable({
@@ -47,6 +48,12 @@ const expandUnit = createExpansionTable({
 const ORDINAL_PATTERN = /^([1-9]\d{0,2})(?:[oa]|er|[rdtmvn][oa])$/;
 const ORDINAL_MARK_PATTERN = /^(?:\.(?:[oa]|er)\b|°)/;
 
+/** Equal vowels merge across a space: "la anotación" sounds like "la notación". */
+function mergeFirstVowel({ before, text }: TokenContext): string[] {
+  const [, vowel, remainder] = /^h?([aeo])(.{3,})$/.exec(text) ?? [];
+  return remainder && before.endsWith(`${vowel} `) ? [remainder] : [];
+}
+
 function expandWord(context: TokenContext): readonly string[] {
   const { before, text, after } = context;
   const ordinalDigits = ORDINAL_PATTERN.exec(ORDINAL_MARK_PATTERN.test(after) ? `${text}o` : text);
@@ -56,11 +63,15 @@ function expandWord(context: TokenContext): readonly string[] {
   if (romanValue) {
     return [...SPANISH_NUMBERS.spellInteger(romanValue, context), ...spellOrdinal(romanValue)];
   }
-  return [...expandAbbreviation(text), ...(/\d ?°?$/.test(before) ? expandUnit(text) : [])];
+  const units = /\d ?°?$/.test(before) ? expandUnit(text) : [];
+  return [...expandAbbreviation(text), ...units, ...mergeFirstVowel(context)];
 }
 
 export const SPANISH_RULES: LanguageRules = {
-  jumpWeight: 3,
+  jumpWeight: 2.5,
+  getTokenWeight: createTokenWeigher(
+    'el la los las un una de del a al en con por para y que se no es lo su',
+  ),
   numbers: SPANISH_NUMBERS,
   getSpellingKey: (word) => word,
   expandWord,

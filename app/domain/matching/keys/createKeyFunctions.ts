@@ -86,7 +86,9 @@ export function createKeyFunctions(
   rules: LanguageRules,
   pronunciations: PronunciationTable,
 ): { computePassageKeys: KeyFunction; computeHeardKeys: KeyFunction } {
-  const lookUpSound = memoizeLookup((word) => pronunciations.getSoundKeys(word));
+  const lookUpSound = memoizeLookup((word) =>
+    pronunciations.getSoundKeys(word).map((key) => rules.foldSoundKey?.(key) ?? key),
+  );
   const findWord = createWordFinder(passage, pronunciations);
 
   const getHeardSounds: SoundFunction = (context) =>

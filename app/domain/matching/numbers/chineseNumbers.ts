@@ -41,6 +41,7 @@ export const CHINESE_NUMBERS: NumberRules = {
   spellTime,
   digitNames: DIGIT_NAMES,
   decimalWords: ['点'],
+  ratioWords: ['比'],
   currencyNames: { '¥': ['元', '块', '日元'], $: ['美元'], '£': ['英镑'], '€': ['欧元'] },
   priceTemplates: [],
   symbolRules: [

@@ -79,6 +79,7 @@ export const ENGLISH_NUMBERS: NumberRules = {
   spellTime,
   digitNames: DIGIT_NAMES,
   decimalWords: ['point'],
+  ratioWords: ['to'],
   currencyNames: {
     $: ['dollars', 'dollar'],
     '£': ['pounds', 'pound'],

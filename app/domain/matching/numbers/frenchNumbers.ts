@@ -40,6 +40,8 @@ export const FRENCH_NUMBERS: NumberRules = {
   spellTime,
   digitNames: ['zéro un deux trois quatre cinq six sept huit neuf'.split(' ')],
   decimalWords: ['virgule', 'point'],
+  ratioWords: ['à', 'sur', 'pour'],
+  readsHundredthsAsPair: true,
   currencyNames: {
     $: ['dollars', 'dollar'],
     '£': ['livres', 'livre'],

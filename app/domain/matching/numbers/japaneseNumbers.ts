@@ -28,6 +28,7 @@ export const JAPANESE_NUMBERS: NumberRules = {
   spellTime,
   digitNames: DIGIT_NAMES,
   decimalWords: ['点'],
+  ratioWords: ['対'],
   currencyNames: { '¥': ['円'], $: ['ドル'], '£': ['ポンド'], '€': ['ユーロ'] },
   priceTemplates: [],
   symbolRules: [

@@ -45,6 +45,7 @@ export const KOREAN_NUMBERS: NumberRules = {
   spellTime,
   digitNames: ['영일이삼사오육칠팔구', '공일이삼사오육칠팔구'].map((names) => Array.from(names)),
   decimalWords: ['점'],
+  ratioWords: ['대'],
   currencyNames: { '₩': ['원'], $: ['달러'], '£': ['파운드'], '€': ['유로'], '¥': ['엔'] },
   priceTemplates: [],
   symbolRules: [

@@ -38,6 +38,7 @@ export const SPANISH_NUMBERS: NumberRules = {
   digitNames: ['cero uno dos tres cuatro cinco seis siete ocho nueve'.split(' ')],
   decimalWords: ['coma', 'punto', 'con'],
   readsHundredthsAsPair: true,
+  ratioWords: ['a'],
   currencyNames: {
     $: ['dólares', 'dólar', 'de dólares', 'pesos', 'peso'],
     '£': ['libras', 'libra'],

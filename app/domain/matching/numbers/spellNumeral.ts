@@ -40,7 +40,9 @@ function spellDecimal(
   const fractions = spellDigits(rules.digitNames, fraction);
   if (!fraction.startsWith('0'))
     fractions.push(...spellIntegerDigits(rules, fraction, partContext));
-  const isWordOptional = rules.readsHundredthsAsPair && fraction.length === 2;
+  // After a round integer the pair would make another number: 100,25 is not "cent vingt-cinq".
+  const isWordOptional =
+    rules.readsHundredthsAsPair && fraction.length === 2 && !integer.endsWith('0');
   const decimalWords = isWordOptional ? [...rules.decimalWords, ''] : rules.decimalWords;
   return combinePhrases(spellIntegerDigits(rules, integer, partContext), decimalWords, [
     ...new Set(fractions),
@@ -66,7 +68,9 @@ export function spellNumeral(rules: NumberRules, context: TokenContext): string[
     }
   }
   if (phrases.length > 0) return phrases;
-  return combinePhrases(
-    ...text.split(/\D/).map((part) => spellIntegerDigits(rules, part, context)),
-  );
+
+  const groups = text.split(/\D/).map((digits) => spellIntegerDigits(rules, digits, context));
+  const [first = [], second = []] = groups;
+  const ratios = /^\d+:\d+$/.test(text) ? combinePhrases(first, rules.ratioWords, second) : [];
+  return [...combinePhrases(...groups), ...ratios];
 }

@@ -7,6 +7,8 @@ export interface NumberRules {
   /** The words for the digits 0 to 9, as read one at a time. */
   digitNames: readonly (readonly string[])[];
   decimalWords: readonly string[];
+  /** The words for the colon in a ratio or a score. */
+  ratioWords: readonly string[];
   /** Whether two decimal digits can follow the integer directly: 1,80 is "uno ochenta". */
   readsHundredthsAsPair?: boolean;
   /** The words for each currency symbol. */

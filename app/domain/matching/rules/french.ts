@@ -63,23 +63,20 @@ function expandWord({ before, text }: TokenContext): readonly string[] {
   return [...expandAbbreviation(text), ...units, ...spellOrdinal(text)];
 }
 
-/** Names and rare words are not in the table, so their silent letters are removed by rule. */
+/** Merges spellings that never differ in sound, for the names and rare words that the table lacks. */
 function respellWord(word: string): string {
   return word
     .replace(/(?<=^|')h/, '')
     .replace(/^c(?=[eéèiy])/, 's')
     .replace(/(?<![aeou])y/g, 'i')
-    .replace(/([bdfmnprt]|(?<!i)l)\1/g, '$1')
-    .replace(/(?<=[^']{5})s$/, '');
+    .replace(/sh/g, 'ch')
+    .replace(/(?<=[^']{4}[bdegmnrt])s$/, '')
+    .replace(/(?<![eé])([bdfmnprt]|(?<!i)l)\1/g, '$1');
 }
 
 function getSoundsWithoutWord({ text }: TokenContext, lookUpSound: SoundLookup): Sound[] {
-  const keys = lookUpSound(text);
   // The brackets keep a respelling apart from the table's keys.
-  return (keys.length > 0 ? keys : [`<${respellWord(text)}>`]).map((key) => ({
-    key,
-    extraLength: 0,
-  }));
+  return [...lookUpSound(text), `<${respellWord(text)}>`].map((key) => ({ key, extraLength: 0 }));
 }
 
 export const FRENCH_RULES: LanguageRules = {

@@ -31,10 +31,20 @@ function expandWord({ text }: TokenContext): readonly string[] {
   return ACRONYM_PATTERN.test(text) ? [...expandAbbreviation(text), ...spellAcronym(text)] : [];
 }
 
+/** ㅐ and ㅔ have merged in Seoul speech, and a stop is absorbed by a following one like it: 집필. */
+function foldSoundKey(soundKey: string): string {
+  return soundKey
+    .replace(/ㅐ/g, 'ㅔ')
+    .replace(/ㅒ/g, 'ㅖ')
+    .replace(/ㅙ/g, 'ㅞ')
+    .replace(/ㄱ(?=[ㄲㅋ])|ㄷ(?=[ㄸㅌㅆㅉㅊ])|ㅂ(?=[ㅃㅍ])/g, '');
+}
+
 export const KOREAN_RULES: LanguageRules = {
   jumpWeight: 2,
   numbers: KOREAN_NUMBERS,
   getSpellingKey: (word) => word.replace(/'/g, ''),
   expandWord,
   contextRules: [],
+  foldSoundKey,
 };

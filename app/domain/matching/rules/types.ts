@@ -52,6 +52,8 @@ export interface LanguageRules {
   /** Returns the other ways to say an abbreviation, a contraction or an ordinal. */
   expandWord: (context: TokenContext) => readonly string[];
   contextRules: readonly ContextRule[];
+  /** Merges the table's sound keys where speakers, and so recognisers, make no distinction. */
+  foldSoundKey?: (soundKey: string) => string;
   /** Returns the sounds of a token whose word is unknown. The default is its own sound keys. */
   getSoundsWithoutWord?: (context: TokenContext, lookUpSound: SoundLookup) => Sound[];
   /** Returns the sounds of a passage character as part of `word`. */

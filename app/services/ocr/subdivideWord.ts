@@ -15,8 +15,8 @@ function getWidthInEm(part: string): number {
 }
 
 /**
- * Gives each Chinese or Japanese character its own position, because the recognisers return a
- * run without spaces, often a whole line, as one word. A run of other characters stays whole.
+ * Gives each Chinese or Japanese character its own position; other runs stay whole. A recogniser
+ * can return a whole line as one word, whose bounding box alone would lose the line's tilt.
  */
 export function subdivideWord({ text, quadrilateral }: PositionedWord): PositionedWord[] {
   const parts: string[] = text.match(PART_PATTERN) ?? [];

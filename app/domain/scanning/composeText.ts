@@ -2,15 +2,15 @@ import type { Language } from '../text/language';
 import { ITEM_START_PATTERN } from '../text/unwrapLines';
 import { concatenateTexts } from './concatenateTexts';
 import { joinLines } from './joinLines';
+import { startsInLowerCase } from './startsInLowerCase';
 import type { BlockLine, PositionedText, TextBlock } from './types';
 
 const PARAGRAPH_SEPARATOR: PositionedText = { text: '\n\n', wordBoxes: [] };
-const LOWER_CASE_START_PATTERN = /^(?![a-z][.)] )\p{Ll}/u;
 
 /** Returns whether the last sentence of `block` continues in `nextBlock`. */
 function isContinued(block: TextBlock, nextBlock: TextBlock): boolean {
   if (block.isHeading || nextBlock.isHeading) return false;
-  if (LOWER_CASE_START_PATTERN.test(nextBlock.text)) return !block.text.endsWith('.');
+  if (startsInLowerCase(nextBlock.text)) return !block.text.endsWith('.');
   return block.lines.at(-1)?.isWrapped === true && !ITEM_START_PATTERN.test(nextBlock.text);
 }
 

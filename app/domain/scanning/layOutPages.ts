@@ -5,15 +5,16 @@ import { createTokenBoxes } from './layout/createTokenBoxes';
 import { findColumns } from './layout/findColumns';
 import { findParagraphs } from './layout/findParagraphs';
 import { mergeRows } from './layout/mergeRows';
-import { removeReadingAids } from './layout/removeReadingAids';
+import { removeLineNumbers } from './layout/removeLineNumbers';
 import { removeMarginLines } from './layout/removeMarginLines';
+import { removeReadingAids } from './layout/removeReadingAids';
 import type { Flow } from './layout/types';
 import { mergeBoxes } from './mergeBoxes';
 import type { OcrPage, TextBlock } from './types';
 
 function layOutFlow(flow: Flow, imageIndex: number, language: Language): Omit<TextBlock, 'id'>[] {
   const columns = findColumns(removeReadingAids(flow.lines, language), flow.frame);
-  const rowsByColumn = columns.map((column) => mergeRows(column, language));
+  const rowsByColumn = columns.map((column) => mergeRows(removeLineNumbers(column), language));
 
   return findParagraphs(rowsByColumn).map(({ rows, isHeading }) => {
     const lines = rows.map(({ line, isWrapped }) => ({

@@ -1,11 +1,13 @@
 import { CJK_LETTERS } from '../../text/findTokenRanges';
 import { isCharacterLanguage, type Language } from '../../text/language';
+import { getWidth } from '../../text/unwrapLines';
 import { getMedian, getQuantile } from './getQuantile';
 import type { Line, Word } from './types';
 
 /** Words without ascenders are low and stray marks are tall, so neither extreme is the height. */
 const HEIGHT_QUANTILE = 0.7;
 const CJK_CHARACTERS = String.raw`[${CJK_LETTERS}\u3000-\u303f\uff00-\uffef]`;
+const CJK_START_PATTERN = new RegExp(`^${CJK_CHARACTERS}{3}`, 'u');
 const CJK_SPACE_PATTERN = new RegExp(` (?=${CJK_CHARACTERS})|(?<=${CJK_CHARACTERS}) `, 'gu');
 const NARROW_TERMINATOR_PATTERN = new RegExp(`(?<=[${CJK_LETTERS}] ?)[.!?](?!\\.)`, 'gu');
 const WIDE_TERMINATORS: Record<string, string> = { '.': '。', '!': '！', '?': '？' };
@@ -27,15 +29,18 @@ export function createLine(words: readonly Word[], language: Language): Line {
     if (word.left < left) left = word.left;
     if (word.right > right) right = word.right;
   }
+  if (isCharacterLanguage(language)) text = normalizeCjkSpacing(text);
+  const heights = words.map((word) => word.height);
+  // CJK characters are square, which bounds the height of boxes that take in neighbouring ink.
+  const maximumHeight = CJK_START_PATTERN.test(text)
+    ? (2 * (right - left)) / getWidth(text)
+    : Infinity;
   return {
-    text: isCharacterLanguage(language) ? normalizeCjkSpacing(text) : text,
+    text,
     words,
     left,
     right,
     centerY: getMedian(words.map((word) => word.centerY)),
-    height: getQuantile(
-      words.map((word) => word.height),
-      HEIGHT_QUANTILE,
-    ),
+    height: Math.min(getQuantile(heights, HEIGHT_QUANTILE), maximumHeight),
   };
 }

@@ -11,10 +11,10 @@ const OPENING_MARK_PATTERN = /[«“‘「『（(《¿¡]/;
 /** A gap-fill line is not punctuation of the word beside it. */
 const BLANK_PATTERN = /_|\.{4}/;
 
-/** Returns the range of each token extended over its punctuation, so that the ranges tile `text`. */
+/** Returns the offset that divides the punctuation of `token` from that of `nextToken`. */
 function getCoverEnd(text: string, token: CharRange, nextToken: CharRange | undefined): number {
   if (!nextToken) return text.length;
-  if (nextToken.charStart - token.charEnd === 0) return token.charEnd;
+  if (nextToken.charStart === token.charEnd) return token.charEnd;
   const gap = text.slice(token.charEnd, nextToken.charStart);
   if (gap === ' ') return token.charEnd;
   const openingIndex = gap.search(OPENING_MARK_PATTERN);

@@ -1,10 +1,11 @@
 import { findGutter, isColumnWide } from './findGutter';
-import { getHorizontalGap, getVerticalGap, sortByRow } from './frame';
+import { getHorizontalGap, getPitches, sortByRow } from './frame';
+import { getMedian } from './getQuantile';
 import { splitWhere } from '../splitWhere';
 import type { Frame, Line } from './types';
 
-/** Distances are in line heights. */
-const MINIMUM_BAND_GAP = 1.5;
+const BAND_PITCH_RATIO = 1.7;
+/** In line heights. */
 const MINIMUM_SINGLE_ROW_GUTTER = 4;
 const MAXIMUM_HEADER_LINE_COUNT = 3;
 const SPEAKER_PATTERN = /[:：]$/;
@@ -37,9 +38,10 @@ function hasColumns(lines: readonly Line[], gutter: number): boolean {
 
 /** Separates a short header or footer, which need not reach the gutter, from the columns. */
 function splitOuterBands(lines: Line[], gutter: number): Line[][] {
+  const pitch = getMedian(splitSides(lines.filter(isColumnWide), gutter).flatMap(getPitches));
   const bands = splitWhere(
     lines,
-    (line, next) => getVerticalGap(line, next) > next.height * MINIMUM_BAND_GAP,
+    (line, next) => next.centerY - line.centerY > pitch * BAND_PITCH_RATIO,
   );
   const isBody = (band: Line[]): boolean =>
     band.length > MAXIMUM_HEADER_LINE_COUNT || hasColumns(band, gutter);

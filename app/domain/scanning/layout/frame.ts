@@ -60,6 +60,11 @@ export function sortByRow<Item extends Rectangle>(items: readonly Item[]): Item[
   return [...items].sort((first, second) => first.centerY - second.centerY);
 }
 
+/** Returns the distance from each of the sorted `rows` to the next. */
+export function getPitches(rows: readonly Rectangle[]): number[] {
+  return rows.slice(1).map((row, index) => row.centerY - (rows[index]?.centerY ?? 0));
+}
+
 export function isSameRow(first: Rectangle, second: Rectangle): boolean {
   return Math.abs(first.centerY - second.centerY) < Math.max(first.height, second.height) * 0.6;
 }

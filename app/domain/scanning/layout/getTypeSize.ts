@@ -3,7 +3,7 @@ import { getMedian } from './getQuantile';
 import type { Line } from './types';
 
 /** Either measure alone varies with the letters of a line, so sizes are compared by both. */
-export interface TypeSize {
+interface TypeSize {
   height: number;
   /** The width of a Latin character, or half that of a CJK character. */
   advance: number;
@@ -12,19 +12,23 @@ export interface TypeSize {
 const LARGER_HEIGHT_RATIO = 1.12;
 const LARGER_ADVANCE_RATIO = 1.2;
 
-export function getTypeSize(line: Line): TypeSize {
-  let inkLength = 0;
-  let text = '';
-  for (const word of line.words) {
-    inkLength += word.right - word.left;
-    text += word.text;
-  }
-  // Justified spaces are excluded, and so are overlaps between inexact word boxes.
-  const length = Math.min(inkLength, line.right - line.left);
-  return { height: line.height, advance: length / getWidth(text) };
+export function getTypeSize({ text, words, left, right, height }: Line): TypeSize {
+  // Spaces stretch in justified text, so they are excluded. Without spaces, only blanks are.
+  const minimumGap = text.includes(' ') ? 0 : height;
+  let length = right - left;
+  words.forEach((word, index) => {
+    const gap = word.left - (words[index - 1]?.right ?? word.left);
+    if (gap > minimumGap) length -= gap;
+  });
+  return { height, advance: length / getWidth(text.replaceAll(' ', '')) };
 }
 
-export function getMedianTypeSize(sizes: readonly TypeSize[]): TypeSize {
+/** Returns the size of the longer half of `lines`, which leaves out headings and captions. */
+export function getBodyTypeSize(lines: readonly Line[]): TypeSize {
+  const sizes = [...lines]
+    .sort((first, second) => second.text.length - first.text.length)
+    .slice(0, Math.ceil(lines.length / 2))
+    .map(getTypeSize);
   return {
     height: getMedian(sizes.map((size) => size.height)),
     advance: getMedian(sizes.map((size) => size.advance)),

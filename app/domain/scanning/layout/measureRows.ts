@@ -1,9 +1,11 @@
 import { getWidth, SENTENCE_END_PATTERN } from '../../text/unwrapLines';
+import { isColumnWide } from './findGutter';
+import { getPitches } from './frame';
 import { getQuantile } from './getQuantile';
-import { getMedianTypeSize, getTypeSize, isLargerType } from './getTypeSize';
+import { getBodyTypeSize, getTypeSize, isLargerType } from './getTypeSize';
 import type { Line } from './types';
 
-/** A line of a column, and how it relates to the line that follows it. */
+/** A line of a column, and how it relates to its neighbours. */
 export interface Row {
   line: Line;
   endsSentence: boolean;
@@ -16,55 +18,71 @@ export interface Row {
   hasSpaceBelow: boolean;
 }
 
-/** Distances are in line heights. */
+/** These four distances are in line heights. */
 const MINIMUM_INDENT = 0.7;
+const MINIMUM_PROSE_LENGTH = 10;
+const HEADING_PITCH = 1.5;
 const MAXIMUM_PITCH = 3.6;
+const BODY_PITCH_QUANTILE = 0.3;
 const PARAGRAPH_PITCH_RATIO = 1.28;
-/** Widths are in Latin characters. The tolerance allows for a space and for uneven letters. */
+/** These two widths are in Latin characters. The tolerance allows for a space and uneven letters. */
 const FIT_TOLERANCE = 5;
-const UNKNOWN_WORD_WIDTH = 6;
+const UNKNOWN_WORD_WIDTH = 10;
 const FIRST_WORD_PATTERN = /^(?:[!-\u2fff\uac00-\ud7af]+|.)/;
+/** Patterns that are anchored at the end are much faster on a suffix. */
+const SUFFIX_LENGTH = 6;
 
-function getFirstWordWidth(line: Line | undefined): number {
-  const word = line && FIRST_WORD_PATTERN.exec(line.text)?.[0];
-  return word ? getWidth(word) : UNKNOWN_WORD_WIDTH;
+function endsSentence(line: Line): boolean {
+  return SENTENCE_END_PATTERN.test(line.text.slice(-SUFFIX_LENGTH));
 }
 
-function getPitches(column: readonly Line[]): number[] {
-  return column.slice(1).map((line, index) => line.centerY - (column[index]?.centerY ?? 0));
+/** Returns the distance between the lines of a paragraph, measured within sentences if possible. */
+function getBodyPitch(columns: readonly (readonly Line[])[]): number {
+  const innerPitches = columns.flatMap((column) =>
+    getPitches(column).filter((_, index) => column[index] && !endsSentence(column[index])),
+  );
+  const pitches = innerPitches.length > 1 ? innerPitches : columns.flatMap(getPitches);
+  return getQuantile(pitches, BODY_PITCH_QUANTILE);
+}
+
+/** Returns whether two long lines end together, as they do beside a picture. */
+function hasCommonEdge(line: Line, otherLine: Line | undefined): boolean {
+  return (
+    otherLine !== undefined &&
+    Math.abs(line.right - otherLine.right) < line.height &&
+    line.right - line.left > line.height * MINIMUM_PROSE_LENGTH
+  );
+}
+
+function getRequiredWidth(nextLine: Line | undefined): number {
+  const word = nextLine && FIRST_WORD_PATTERN.exec(nextLine.text)?.[0];
+  return (word ? getWidth(word) : UNKNOWN_WORD_WIDTH) + FIT_TOLERANCE;
 }
 
 /** Returns the rows of each of `columns`. */
 export function measureRows(columns: readonly (readonly Line[])[]): Row[][] {
-  const sizeByLine = new Map(columns.flat().map((line) => [line, getTypeSize(line)]));
-  const longestLines = [...sizeByLine].sort(
-    ([first], [second]) => second.text.length - first.text.length,
-  );
-  const bodySize = getMedianTypeSize(
-    longestLines.slice(0, Math.ceil(longestLines.length / 2)).map(([, size]) => size),
-  );
-  const bodyPitch = Math.min(
-    getQuantile(columns.flatMap(getPitches), 0.3),
-    bodySize.height * MAXIMUM_PITCH,
-  );
+  const bodySize = getBodyTypeSize(columns.flat());
+  const bodyPitch = Math.min(getBodyPitch(columns), bodySize.height * MAXIMUM_PITCH);
 
   return columns.map((column) => {
-    const rightEdge = Math.max(...column.map((line) => line.right));
+    const rightEdge = Math.max(...column.filter(isColumnWide).map((line) => line.right));
     return column.map((line, index) => {
-      const size = sizeByLine.get(line) ?? bodySize;
+      const previousLine = column[index - 1];
       const nextLine = column[index + 1];
+      const size = getTypeSize(line);
       const isLarge = isLargerType(size, bodySize);
-      const pitch = isLarge ? Math.max(bodyPitch, line.height * 1.5) : bodyPitch;
-      const indent = line.left - (column[index - 1] ?? line).left;
+      const pitch = isLarge ? Math.max(bodyPitch, line.height * HEADING_PITCH) : bodyPitch;
+      const isAtEdge = rightEdge - line.right < getRequiredWidth(nextLine) * size.advance;
       return {
         line,
-        endsSentence: SENTENCE_END_PATTERN.test(line.text.slice(-8)),
+        endsSentence: endsSentence(line),
         isLarge,
-        isIndented: indent > bodySize.height * MINIMUM_INDENT,
+        isIndented: line.left - (previousLine ?? line).left > bodySize.height * MINIMUM_INDENT,
         isFull:
-          rightEdge - line.right < (getFirstWordWidth(nextLine) + FIT_TOLERANCE) * size.advance,
-        hasSpaceBelow:
-          nextLine !== undefined && nextLine.centerY - line.centerY > pitch * PARAGRAPH_PITCH_RATIO,
+          (isAtEdge && isColumnWide(line)) ||
+          hasCommonEdge(line, nextLine) ||
+          hasCommonEdge(line, previousLine),
+        hasSpaceBelow: (nextLine ?? line).centerY - line.centerY > pitch * PARAGRAPH_PITCH_RATIO,
       };
     });
   });

@@ -27,6 +27,8 @@ async function getPermission(): Promise<PermissionStatus> {
 }
 
 async function requestPermission(): Promise<PermissionStatus> {
+  // On Android even a redundant request can pause the activity, which counts as an interruption.
+  if ((await getPermission()) === 'granted') return 'granted';
   try {
     const response = await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync();
     return response.granted ? 'granted' : 'denied';

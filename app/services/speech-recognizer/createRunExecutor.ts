@@ -9,6 +9,7 @@ import { RECORDING_CATEGORY } from '../audio-session/createAudioSession';
 import { createDeferred, waitForFirst } from '../audio-session/promises';
 import { observeRun, type RunObserver } from './observeRun';
 import type { RecognitionEvent } from './SpeechRecognizer';
+import { subscribeToInterruptions } from './subscribeToInterruptions';
 
 const START_TIMEOUT_MS = 8_000;
 const STOP_TIMEOUT_MS = 2_000;
@@ -46,6 +47,14 @@ export type RunResult = RunOutcome & Pick<RunObserver, 'hasHeardSpeech' | 'audio
 /** Executes one native run, and resolves when the microphone is closed. */
 export type RunExecutor = (options: RunOptions) => Promise<RunResult>;
 
+/** An interruption ends the wait, because Android suspends timers in the background. */
+async function waitForEnd(run: RunObserver): Promise<void> {
+  const interrupted = createDeferred();
+  const unsubscribe = subscribeToInterruptions(interrupted.resolve);
+  await waitForFirst([run.ended.promise, interrupted.promise], STOP_TIMEOUT_MS);
+  unsubscribe();
+}
+
 async function waitForRun(run: RunObserver, options: RunOptions): Promise<RunOutcome> {
   // A stop request waits for this, because stopping iOS during start-up leaves the microphone on.
   const startup = await waitForFirst([run.opened.promise, run.failed.promise], START_TIMEOUT_MS);
@@ -57,7 +66,7 @@ async function waitForRun(run: RunObserver, options: RunOptions): Promise<RunOut
   const durationMs = performance.now() - startTimeMs;
   const { error } = run;
   if (!error && !run.ended.isResolved) ExpoSpeechRecognitionModule.stop();
-  await waitForFirst([run.ended.promise], STOP_TIMEOUT_MS);
+  await waitForEnd(run);
   return { hasStartTimedOut: false, error, durationMs };
 }
 
@@ -66,7 +75,7 @@ async function isMicrophoneClosed(run: RunObserver): Promise<boolean> {
   if (!run.ended.isResolved) return false;
   const query = ExpoSpeechRecognitionModule.getStateAsync();
   const state = await waitForFirst([query], ABORT_TIMEOUT_MS).catch(() => null);
-  return state === 'inactive' || state === 'stopping';
+  return state === 'inactive';
 }
 
 /** Waits for `end`, because the recording of an aborted run is complete only then. */

@@ -4,42 +4,21 @@ import type {
   HeadwordReference,
   StoredEntry,
 } from '../../app/domain/dictionary/formTables';
-import { getLookupKey } from '../../app/domain/dictionary/getLookupKey';
 import type { DictionaryEntry } from '../../app/domain/dictionary/types';
+import type { FormIndex } from './createFormIndex';
 import { createShards } from './createShards';
 import { groupValues } from './groupValues';
 import type { AssetContents } from './writeAssets';
 
-/** The entries of each lookup key, the likeliest first. */
-export type FormIndex = Map<string, DictionaryEntry[]>;
-
 /**
- * One inflection is rarer than its whole headword, so its rank is multiplied by this factor. Thus
- * "est" is first a form of être, but "porte" is first the noun, although porter is commoner.
+ * Returns the other spellings of `key`. A capital is often printed without its accent (Etat), and
+ * the French reform of 1990 drops the circumflex from i and u (connaitre).
  */
-const INFLECTION_RANK_FACTOR = 6;
-
-/** Sentence-initial capitals are often printed without an accent: Etat, Ecole. */
-function removeInitialAccent(key: string): string {
-  return key.charAt(0).normalize('NFD').charAt(0) + key.slice(1);
-}
-
-/** `entries` is in falling frequency. `getInflections` need not return the headword itself. */
-export function createFormIndex(
-  entries: readonly DictionaryEntry[],
-  getInflections: (entry: DictionaryEntry) => readonly string[],
-): FormIndex {
-  const candidates = entries.flatMap((entry, index) => {
-    const headwordKey = getLookupKey(entry.headword);
-    const keys = new Set([headwordKey, ...getInflections(entry).map(getLookupKey)]);
-    return Array.from(keys, (key) => ({
-      key,
-      entry,
-      rank: (index + 1) * (key === headwordKey ? 1 : INFLECTION_RANK_FACTOR),
-    }));
-  });
-  candidates.sort((first, second) => first.rank - second.rank);
-  return groupValues(candidates.map(({ key, entry }) => [key, entry]));
+function getVariantKeys(key: string): string[] {
+  return [
+    key.charAt(0).normalize('NFD').charAt(0) + key.slice(1),
+    key.replace(/î/g, 'i').replace(/û/g, 'u'),
+  ];
 }
 
 /** Returns the records of the entry table, and a function that refers to entries in it. */
@@ -79,7 +58,9 @@ export function createFormAssets(
   for (const [key, formEntries] of formIndex) {
     const record: FormRecord = [getIpas(key), ...createReferences(formEntries)];
     formRecords.set(key, record);
-    if (!formIndex.has(removeInitialAccent(key))) formRecords.set(removeInitialAccent(key), record);
+    getVariantKeys(key)
+      .filter((variantKey) => !formIndex.has(variantKey))
+      .forEach((variantKey) => formRecords.set(variantKey, record));
   }
   return {
     ...createShards(tables.forms, formRecords),

@@ -2,7 +2,8 @@ import {
   ENGLISH_SOUNDS_ASSET,
   ENGLISH_TABLES,
 } from '../../../app/domain/dictionary/english/englishTables';
-import { createFormAssets, createFormIndex } from '../createFormAssets';
+import { createFormAssets } from '../createFormAssets';
+import { createFormIndex } from '../createFormIndex';
 import { createSoundTable } from '../createSoundTable';
 import { readGlossary } from '../readGlossary';
 import { readWordList } from '../readWordList';
@@ -11,6 +12,7 @@ import { createEnglishInflector } from './createEnglishInflector';
 import { createWordNetEntries } from './createWordNetEntries';
 import { getEnglishSoundKey } from './englishIpa';
 import { readCmuDictionary } from './readCmuDictionary';
+import { refineFormEntries } from './refineFormEntries';
 import { transcribeEnglish } from './transcribeEnglish';
 
 export async function buildEnglishAssets(): Promise<AssetContents> {
@@ -23,6 +25,10 @@ export async function buildEnglishAssets(): Promise<AssetContents> {
   ]);
   const entries = [...glossary, ...createWordNetEntries(knownWords, glossary)];
   const formIndex = createFormIndex(entries, createEnglishInflector(knownWords));
+  const glossarySet = new Set(glossary);
+  formIndex.forEach((formEntries, key) =>
+    formIndex.set(key, refineFormEntries(key, formEntries, glossarySet)),
+  );
   const { uk, us } = await transcribeEnglish([...formIndex.keys()], cmuDictionary);
 
   function getIpas(key: string): string[] {

@@ -45,7 +45,7 @@ function addVowelSuffix(word: string, suffix: string): string[] {
 }
 
 function getRegularForms(word: string, category: Category): string[] {
-  if (category === 'noun') return addSuffixS(word);
+  if (category === 'noun') return [...addSuffixS(word), word.replace(/man$/, 'men')];
   const suffixes = category === 'verb' ? ['ed', 'ing'] : ['er', 'est'];
   const forms = suffixes.flatMap((suffix) => addVowelSuffix(word, suffix));
   return category === 'verb' ? [...addSuffixS(word), ...forms] : forms;

@@ -1,4 +1,4 @@
-import type { DictionaryEntry, PartOfSpeech } from '../../../app/domain/dictionary/types';
+import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
 import { groupValues } from '../groupValues';
 import { readWordNet, type WordNetSense } from './readWordNet';
 
@@ -6,7 +6,6 @@ const LEMMA_PATTERN = /^[a-z]{2,}(?:['-][a-z]+)*$/;
 /** Words whose everyday use is obscene, although WordNet marks few of their senses. */
 const OBSCENE_WORD_PATTERN =
   /fuck|shit|^(?:cunt|piss|wank|nigg[ae]r?s?$|slut|whor(?:e|ish)|twat|dildo|blowjob|ars?se?holes?|bitch|fag(?:got)?$|boob|tits?$|titty|dick$|horny|arse$|bugger|bollock|porn)/;
-const CONTENT_PARTS_OF_SPEECH: readonly PartOfSpeech[] = ['noun', 'verb', 'adjective', 'adverb'];
 const MAX_DEFINITION_COUNT = 3;
 
 function selectSenses(senses: readonly WordNetSense[]): WordNetSense[] {
@@ -21,16 +20,16 @@ function selectSenses(senses: readonly WordNetSense[]): WordNetSense[] {
 }
 
 /**
- * The glossary replaces WordNet for its parts of speech. Of a glossary word, WordNet adds only
- * other parts of speech in real use, and nothing to a function word or a name: "I" is not iodine.
+ * The glossary replaces WordNet for its own parts of speech, and for capitalised words. WordNet
+ * adds another part of speech only if it is in real use, or is a verb, which has forms of its own.
  */
 function isSuperseded(sense: WordNetSense, glossaryEntries: readonly DictionaryEntry[]): boolean {
-  return glossaryEntries.some(
-    ({ headword, partOfSpeech }) =>
-      (headword === sense.headword && partOfSpeech === sense.partOfSpeech) ||
-      (sense.headword !== sense.headword.toLowerCase() && headword !== headword.toLowerCase()) ||
-      (partOfSpeech !== 'name' && !CONTENT_PARTS_OF_SPEECH.includes(partOfSpeech)) ||
-      (partOfSpeech !== 'name' && sense.tagCount === 0 && sense.partOfSpeech !== 'verb'),
+  const isCapitalized = (word: string): boolean => word !== word.toLowerCase();
+  const isRare = sense.tagCount === 0 && sense.partOfSpeech !== 'verb';
+  return glossaryEntries.some(({ headword, partOfSpeech }) =>
+    isCapitalized(headword)
+      ? isCapitalized(sense.headword)
+      : isRare || partOfSpeech === sense.partOfSpeech,
   );
 }
 

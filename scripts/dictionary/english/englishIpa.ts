@@ -32,7 +32,9 @@ const COMMON_RULES: readonly Replacement[] = [
   [/aɪə/g, 'aɪ ə'],
   [/([ˈˌ])iə/g, '$1ɪə'],
   [/iə/g, 'i ə'],
-  [/x/g, 'k'],
+  [/[xç]/g, 'k'],
+  [/ɬ/g, 'l'],
+  [/ʲ|\u0303/g, ''],
 ];
 const ESPEAK_RULES: Record<Accent, readonly Replacement[]> = {
   uk: [...COMMON_RULES, [/(?<= )ɪ(?=$| [əɪ])/g, 'i']],
@@ -71,7 +73,7 @@ export function convertArpabet(arpabet: string): string {
     const symbols = ARPABET_SYMBOLS.get(name)?.at(stress === '0' ? -1 : 0) ?? name.toLowerCase();
     return symbols.split('+').map((symbol) => createPhoneme(symbol, STRESS_MARKS[stress ?? '0']));
   });
-  return formatEnglishIpa(phonemes);
+  return formatEnglishIpa(phonemes).replace(/iːr(?![aeiouæɑɔəɜɪʊʌ])/g, 'ɪr');
 }
 
 export function convertEspeakSymbols(symbols: readonly string[], accent: Accent): string {

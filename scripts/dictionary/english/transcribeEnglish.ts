@@ -43,6 +43,12 @@ function sortByAgreement(usIpas: readonly string[], ukIpa: string): string[] {
   return [...usIpas].sort((first, second) => getScore(second) - getScore(first));
 }
 
+/** An unstressed final -y, -ies or -ied has the short vowel i, which both sources write unevenly. */
+function shortenFinalVowel(word: string, ipa: string): string {
+  if (!/(?:y|ie[sd])$/.test(word)) return ipa;
+  return ipa.replace(/(?<=ˈ.*[aeiouæɑɒɔəɜɪʊʌ].*[^aeɔ])(?:iː|ɪ)(?=[zd]?$)/, 'i');
+}
+
 /** Transcribes `words` in both accents. The US result also has every word of `cmuDictionary`. */
 export async function transcribeEnglish(
   words: readonly string[],
@@ -61,8 +67,13 @@ export async function transcribeEnglish(
     const [ukIpa = convertEspeakSymbols(symbols, 'uk'), ...usOverrides] =
       IPA_OVERRIDES.get(word) ?? [];
     const usIpas = findCmuIpas(word) ?? [convertEspeakSymbols(usSymbols.get(word) ?? [], 'us')];
-    transcriptions.uk.set(word, ukIpa);
-    transcriptions.us.set(word, [...usOverrides, ...sortByAgreement(usIpas, ukIpa)]);
+    transcriptions.uk.set(word, shortenFinalVowel(word, ukIpa));
+    transcriptions.us.set(
+      word,
+      [...usOverrides, ...sortByAgreement(usIpas, ukIpa)].map((ipa) =>
+        shortenFinalVowel(word, ipa),
+      ),
+    );
   }
   return transcriptions;
 }

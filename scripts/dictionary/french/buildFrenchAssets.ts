@@ -4,9 +4,11 @@ import {
 } from '../../../app/domain/dictionary/french/frenchTables';
 import { splitElision } from '../../../app/domain/dictionary/french/splitElision';
 import { getLookupKey } from '../../../app/domain/dictionary/getLookupKey';
-import { createFormAssets, createFormIndex } from '../createFormAssets';
+import { createFormAssets } from '../createFormAssets';
+import { createFormIndex } from '../createFormIndex';
 import { createSoundTable } from '../createSoundTable';
 import { groupValues } from '../groupValues';
+import { parseWordTable } from '../parseWordTable';
 import { readGlossary } from '../readGlossary';
 import { readWordList } from '../readWordList';
 import type { AssetContents } from '../writeAssets';
@@ -18,6 +20,9 @@ import { transcribeFrench } from './transcribeFrench';
 const WORD_PATTERN = /^[a-zàâäçéèêëîïôöùûüÿ]{2,}$/;
 /** The infinitive, the past participle, and the third person of the present and imperfect. */
 const COMMON_VERB_FEATURES_PATTERN = /^(?:W|Kms|[PI]S?1?3s|PS?3p)$/;
+const LIKELIEST_HEADWORDS = parseWordTable(`
+  but but, voie voie, lit lit, bois bois, cours cours, partie partie, sortie sortie, entrée entrée,
+  sorte sorte, marché marché, chérie chéri, secondes seconde, fait faire, tiens tenir`);
 
 /** Returns the words beyond the glossary that a passage or a transcript is likely to contain. */
 function listCommonWords(lefff: ReadonlyMap<string, readonly LefffForm[]>): string[] {
@@ -41,7 +46,11 @@ function listCommonWords(lefff: ReadonlyMap<string, readonly LefffForm[]>): stri
 export async function buildFrenchAssets(): Promise<AssetContents> {
   const entries = readGlossary('fr');
   const lefff = readLefff();
-  const formIndex = createFormIndex(entries, (entry) => getFrenchInflections(entry, lefff));
+  const formIndex = createFormIndex(
+    entries,
+    (entry) => getFrenchInflections(entry, lefff),
+    LIKELIEST_HEADWORDS,
+  );
   const transcriptions = await transcribeFrench(
     [...new Set([...formIndex.keys(), ...listCommonWords(lefff)])],
     groupValues([...lefff.values()].flat().map((form) => [form.key, form])),

@@ -10,6 +10,16 @@ function getRegularForms(lemma: string, isAdjective: boolean): string[] {
   return [plural, feminine, `${feminine}s`];
 }
 
+/** Returns the adverbs in -ment that Lefff has for an adjective's `keys`: lente, lentement. */
+function getAdverbs(
+  keys: readonly string[],
+  lefff: ReadonlyMap<string, readonly LefffForm[]>,
+): string[] {
+  return keys
+    .map((key) => (key.endsWith('nt') ? key.replace(/nt$/, 'mment') : `${key}ment`))
+    .filter((adverb) => lefff.get(adverb)?.some(({ partOfSpeech }) => partOfSpeech === 'adverb'));
+}
+
 export function getFrenchInflections(
   { headword, partOfSpeech }: DictionaryEntry,
   lefff: ReadonlyMap<string, readonly LefffForm[]>,
@@ -21,7 +31,9 @@ export function getFrenchInflections(
     // Lefff gives unrelated words one lemma, such as "mes" and "son".
     return forms.map(({ key }) => key).filter((key) => key.startsWith(lemma.slice(0, -1)));
   }
-  if (forms.length > 0) return forms.map(({ key }) => key);
+  const keys = forms.map(({ key }) => key);
+  if (keys.length > 0)
+    return partOfSpeech === 'adjective' ? [...keys, ...getAdverbs(keys, lefff)] : keys;
   if (!['noun', 'adjective', 'number'].includes(partOfSpeech)) return [];
   return getRegularForms(lemma, partOfSpeech !== 'noun');
 }

@@ -17,6 +17,7 @@ const PARTS_OF_SPEECH: Partial<Record<string, PartOfSpeech>> = {
   auxAvoir: 'auxiliary',
   auxEtre: 'auxiliary',
   adj: 'adjective',
+  adv: 'adverb',
   det: 'determiner',
   pro: 'pronoun',
 };
@@ -31,7 +32,7 @@ export function readLefff(): Map<string, LefffForm[]> {
     text.split('\n').flatMap((line) => {
       const [form = '', category = '', lemma = '', features = ''] = line.split('\t');
       const partOfSpeech = PARTS_OF_SPEECH[category];
-      if (!partOfSpeech || /[ _]/.test(form)) return [];
+      if (!partOfSpeech || !/^[\p{L}'-]+$/u.test(form)) return [];
       return [[lemma, { key: getLookupKey(form), partOfSpeech, features }] as const];
     }),
   );

@@ -10,12 +10,11 @@ import { createShards } from '../createShards';
 import { groupValues } from '../groupValues';
 import { readGlossary } from '../readGlossary';
 import type { AssetContents } from '../writeAssets';
-import { conjugateKorean } from './conjugateKorean';
+import { conjugateKorean, contractPronoun } from './conjugateKorean';
 
 const PREDICATES: readonly PartOfSpeech[] = ['verb', 'adjective', 'auxiliary'];
 const STEM_KINDS: Partial<Record<PartOfSpeech, StemKind>> = {
   noun: 'noun',
-  pronoun: 'noun',
   name: 'noun',
   number: 'number',
   counter: 'counter',
@@ -27,6 +26,7 @@ const BOUND_PARTS_OF_SPEECH: readonly PartOfSpeech[] = ['particle', 'prefix', 's
 const RANK_OFFSET = 30;
 
 function getStems({ headword, partOfSpeech }: DictionaryEntry): [StemKind, string][] {
+  if (partOfSpeech === 'pronoun') return [['noun', headword], ...contractPronoun(headword)];
   const isPredicate = PREDICATES.includes(partOfSpeech) && /^[가-힣]+다$/.test(headword);
   if (!isPredicate) return [[STEM_KINDS[partOfSpeech] ?? 'invariable', headword]];
   return [['invariable', headword], ...conjugateKorean(headword)];

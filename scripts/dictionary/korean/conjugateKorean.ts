@@ -13,6 +13,7 @@ const IRREGULAR_H_PATTERN = /[렇랗떻맣얗갛옇멓겋]$/;
 const REGULAR_REU_PATTERN = /(?:따르|치르|들르|다다르)$/;
 /** Stems that belong to both a regular and an irregular verb: 묻다 is "bury" and "ask". */
 const AMBIGUOUS_STEM_PATTERN = /^[묻걷굽]$/;
+const CONTRACTING_PRONOUN_PATTERN = /^(?:뭐|누구|어디|언제|우리|저희|너희|[여거저]기|[이그저]거)$/;
 
 const CONTRACTED_VOWELS: Partial<Record<string, string>> = {
   ㅗ: 'ㅘ',
@@ -30,6 +31,7 @@ const IRREGULAR_INFINITIVES: Partial<Record<string, string[]>> = {
   이러: ['이래'],
   저러: ['저래'],
   어쩌: ['어째'],
+  말: ['말아', '마'],
   놓: ['놓아', '놔'],
   아니: ['아니어', '아니에', '아니라', '아니야', '아녀'],
 };
@@ -73,6 +75,8 @@ function getOpenInfinitives(stem: string): string[] {
       changeLastSyllable(head, { coda: 'ㄹ' }) + (getHarmonicVowel(head) === 'ㅏ' ? '라' : '러'),
     ];
   }
+  // In a compound such as 본뜨다, harmony ignores the first element.
+  if (/[뜨쓰]$/.test(stem)) return [changeLastSyllable(stem, { vowel: 'ㅓ' })];
   if (vowel === 'ㅡ') return [changeLastSyllable(stem, { vowel: getHarmonicVowel(head) })];
   if ('ㅏㅓㅕ'.includes(vowel)) return [stem];
   if ('ㅐㅔ'.includes(vowel)) return [stem, appendHarmonicVowel(stem)];
@@ -80,7 +84,8 @@ function getOpenInfinitives(stem: string): string[] {
   const contractions = contractedVowel
     ? [changeLastSyllable(stem, { vowel: contractedVowel })]
     : [];
-  return [...contractions, appendHarmonicVowel(stem)];
+  // Contraction is the rule after 오, 지 and 치, so 지어 is a form of 짓다.
+  return /[오지치]$/.test(stem) ? contractions : [...contractions, appendHarmonicVowel(stem)];
 }
 
 function getInfinitives(stem: string, linkingStem: string): string[] {
@@ -117,6 +122,16 @@ function getStems(stem: string, linkingStem: string): [StemKind, string][] {
     );
   }
   return stems;
+}
+
+/** Some pronouns contract with a particle or the copula: 뭘, 누군지, 어딥니까. */
+export function contractPronoun(headword: string): [StemKind, string][] {
+  if (!CONTRACTING_PRONOUN_PATTERN.test(headword)) return [];
+  return [
+    ['adnominal', changeLastSyllable(headword, { coda: 'ㄴ' })],
+    ['prospective', changeLastSyllable(headword, { coda: 'ㄹ' })],
+    ['formal', changeLastSyllable(headword, { coda: 'ㅂ' })],
+  ];
 }
 
 /** Returns every stem of a verb or adjective `headword`, which ends in 다. */

@@ -6,35 +6,40 @@ import { type FormLookup, lookUpCompound } from '../lookUpCompound';
 import { getPackedValue, type PackedMap } from '../packedMap';
 import { ENGLISH_SOUNDS_ASSET, ENGLISH_TABLES } from './englishTables';
 
-const CLITIC_PATTERN = /^(.+)'(s|d|ll|ve|re)$/;
-const CLITIC_SOUNDS: Partial<Record<string, string>> = { d: 'd', ll: 'l', ve: 'v', re: 'ər' };
+/** A possessive, a contraction or a regular plural: dog's, John'll, sycophants. */
+const SUFFIX_PATTERN = /^(.+)'(s|d|ll|ve|re)$|^(.+[^s])(s)$/;
+const SUFFIX_SOUNDS: Partial<Record<string, string>> = { d: 'd', ll: 'l', ve: 'v', re: 'ər' };
 
-/** Appends the sound of `clitic` to `sounds`, which is either IPA or a sound key. */
-function appendClitic(sounds: string, clitic: string): string {
-  const cliticSound = CLITIC_SOUNDS[clitic];
-  if (cliticSound) return sounds + cliticSound;
+function splitSuffix(key: string): { host: string; suffix: string } | null {
+  const [, host, suffix] = SUFFIX_PATTERN.exec(key)?.filter(Boolean) ?? [];
+  return host && suffix ? { host, suffix } : null;
+}
+
+/** Appends the sound of `suffix` to `sounds`, which is either IPA or a sound key. */
+function appendSuffix(sounds: string, suffix: string): string {
+  const suffixSound = SUFFIX_SOUNDS[suffix];
+  if (suffixSound) return sounds + suffixSound;
   if (/[szʃʒʧʤ]$/.test(sounds)) return `${sounds}ɪz`;
   return /[ptkfθ]$/.test(sounds) ? `${sounds}s` : `${sounds}z`;
 }
 
-/** A possessive or a contraction that is no headword resolves to its host word: "dog's". */
 async function lookUpForm(key: string, assets: AssetReader, accent: Accent): Promise<FormLookup> {
   const { ipas, entries } = await readForm(key, ENGLISH_TABLES, assets);
-  const [, host, clitic] = CLITIC_PATTERN.exec(key) ?? [];
-  if (entries.length > 0 || !host || !clitic) {
+  const parts = splitSuffix(key);
+  if (entries.length > 0 || !parts) {
     // The US transcription is stored only where it differs.
     return { ipa: ipas.at(accent === 'uk' ? 0 : -1) ?? null, entries };
   }
-  const hostLookup = await lookUpForm(host, assets, accent);
-  return { ...hostLookup, ipa: hostLookup.ipa && appendClitic(hostLookup.ipa, clitic) };
+  const hostLookup = await lookUpForm(parts.host, assets, accent);
+  return { ...hostLookup, ipa: hostLookup.ipa && appendSuffix(hostLookup.ipa, parts.suffix) };
 }
 
 function findSoundKeys(key: string, sounds: PackedMap): string[] {
   const soundKeys = getPackedValue(sounds, key);
   if (soundKeys) return soundKeys.split(' ');
-  const [, host, clitic] = CLITIC_PATTERN.exec(key) ?? [];
-  if (!host || !clitic) return [];
-  return findSoundKeys(host, sounds).map((soundKey) => appendClitic(soundKey, clitic));
+  const parts = splitSuffix(key);
+  if (!parts) return [];
+  return findSoundKeys(parts.host, sounds).map((soundKey) => appendSuffix(soundKey, parts.suffix));
 }
 
 export const englishDictionary: LanguageDictionary = {

@@ -1,24 +1,15 @@
 import type { HeadwordReference } from '../formTables';
 import type { AssetReader } from '../LanguageDictionary';
-import { isValidEnding } from './koreanEndings';
-import { KOREAN_STEMS, type StemKind } from './koreanTables';
+import { KOREAN_STEMS } from './koreanTables';
+import { isConjugated, rankStems, type Stem } from './rankStems';
 
-interface Stem {
-  text: string;
-  kind: StemKind;
-  rank: number;
-  reference: HeadwordReference;
-}
-
-/** Each syllable of ending multiplies a stem's rank, so that 사과 is "apple" before 사 + 과. */
-const ENDING_RANK_FACTOR = 8;
-/** A verb form is rarer than its headword, so that 물 is "water" before a form of 물다. */
-const CONJUGATION_RANK_FACTOR = 5;
 const MAX_COMPOUND_LENGTH = 4;
-const NOMINAL_KINDS: readonly StemKind[] = ['noun', 'number', 'counter'];
-const UNINFLECTED_KINDS: readonly StemKind[] = [...NOMINAL_KINDS, 'adverb', 'invariable'];
-/** Verbs that attach to a noun: 공부하다, 사랑받다. */
-const LIGHT_VERBS = new Set('하다 되다 시키다 받다 당하다 드리다 있다 없다 같다 나다'.split(' '));
+/** Words that attach to a noun: 공부하다, 사랑받다, 소리없이. */
+const ENCLITICS = new Set(
+  '하다 되다 시키다 받다 당하다 드리다 있다 없다 같다 나다 없이 전 후 속 동안'.split(' '),
+);
+/** Words that attach to a modifying verb form: 읽을만하다, 본적이. */
+const DEPENDENT_WORDS = new Set('만하다 듯하다 뻔하다 척하다 적 줄'.split(' '));
 /** Short words that are often printed without the following space. */
 const PROCLITICS = new Set('안 못 잘 더 이 그 저 내 제 몇 첫 새 큰'.split(' '));
 
@@ -31,34 +22,17 @@ async function findStems(word: string, assets: AssetReader): Promise<Stem[]> {
     .sort((first, second) => second.text.length - first.text.length || first.rank - second.rank);
 }
 
-function isConjugated({ kind }: Stem): boolean {
-  return !UNINFLECTED_KINDS.includes(kind);
-}
-
-/** Returns the stems that, with a valid ending, make up all of `word`, the likeliest first. */
-function selectCompleteStems(word: string, stems: readonly Stem[]): Stem[] {
-  const getScore = (stem: Stem): number =>
-    stem.rank *
-    ENDING_RANK_FACTOR ** Math.min(word.length - stem.text.length, isConjugated(stem) ? 1 : 2) *
-    (isConjugated(stem) ? CONJUGATION_RANK_FACTOR : 1);
-  return stems
-    .filter(({ text, kind }) => isValidEnding(kind, word.slice(text.length)))
-    .sort((first, second) => getScore(first) - getScore(second));
-}
-
 /** Single syllables combine by chance, so they need a grammatical reason to form a compound. */
 function canCombine(first: Stem, second: Stem): boolean {
+  const [secondHeadword] = second.reference;
   if (first.kind === 'infinitive') return isConjugated(second);
+  if (isConjugated(first)) {
+    return ['adnominal', 'prospective'].includes(first.kind) && DEPENDENT_WORDS.has(secondHeadword);
+  }
   if (first.kind === 'number') return second.kind === 'number' || second.kind === 'counter';
-  if (PROCLITICS.has(first.text))
-    return second.text.length > 1 || isConjugated(second) || second.kind === 'counter';
-  if (isConjugated(first)) return false;
-  if (LIGHT_VERBS.has(second.reference[0])) return first.kind !== 'invariable';
-  return (
-    first.kind === 'noun' &&
-    second.kind === 'noun' &&
-    Math.min(first.text.length, second.text.length) > 1
-  );
+  if (PROCLITICS.has(first.text)) return second.text.length > 1 || second.kind !== 'noun';
+  if (ENCLITICS.has(secondHeadword)) return first.kind !== 'invariable';
+  return [first, second].every(({ kind, text }) => kind === 'noun' && text.length > 1);
 }
 
 /** Returns the parts of `word`, as a compound of at most `maxLength` that can follow `previous`. */
@@ -71,7 +45,7 @@ async function splitCompound(
   const stems = (await findStems(word, assets)).filter(
     (stem) => !previous || canCombine(previous, stem),
   );
-  const [lastStem] = selectCompleteStems(word, stems);
+  const [lastStem] = rankStems(word, stems);
   if (lastStem) return [lastStem];
   if (maxLength === 1) return [];
   for (const stem of stems.filter(({ text }) => text.length < word.length)) {
@@ -89,7 +63,7 @@ export async function analyzeKoreanWord(
   word: string,
   assets: AssetReader,
 ): Promise<HeadwordReference[]> {
-  const completeStems = selectCompleteStems(word, await findStems(word, assets));
+  const completeStems = rankStems(word, await findStems(word, assets));
   const stems =
     completeStems.length > 0
       ? completeStems

@@ -24,13 +24,13 @@ const DECLARATIVE = `(?:다${QUOTATION}?|대요?|단다?|답니[다까]|댔어�
 const IMPERATIVE = `(?:라${QUOTATION}?|래요?|란다?|랍니다)`;
 /** A dependent noun that is often printed without a space: 먹을거야, 먹는게. */
 const DEPENDENT_NOUN = `(?:것${PARTICLES}|것이다|것입니[다까]|거(?:야|예요|에요|다|지|죠|니|냐|라고?)?|겁니[다까]|건|걸요?|게요?|건가요?|건데요?|듯이?|만큼|대로|뿐)`;
-const AFTER_ADNOMINAL = `(?:데${FOCUS}|데다가?|지${PARTICLES}|가요?|가[를에]|${DEPENDENT_NOUN})?`;
+const AFTER_ADNOMINAL = `(?:데${PARTICLES}|데다가?|지${PARTICLES}|가요?|가[를에]|${DEPENDENT_NOUN})?`;
 const AFTER_PROSPECTIVE = `(?:까요?|까봐|래요?|지${PARTICLES}|지라도|지언정|수록|텐데요?|테니까?|수[가도는]?|때${PARTICLES}|${DEPENDENT_NOUN})?`;
-const AFTER_INFINITIVE = `(?:서${FOCUS}|선|서인지|도|야(?:만|지요?|죠|겠[가-힣]+)?|라|요|다가?|만|는)?`;
+const AFTER_INFINITIVE = `(?:서${FOCUS}|선|서인지|도|야(?:만|지요?|죠|겠[가-힣]+)?|라|요|다가?|만)?`;
 
 const CONSONANT_ENDING = createGroup(
   `${DECLARATIVE} 다가${FOCUS} 다간 다시피 고${FOCUS} 고[서자]${FOCUS} 곤 구요? 지${FOCUS} 지[가를] 진 질 죠`,
-  `지만요? 지마(?:라|요|세요)? 게${FOCUS} 게끔 기${PARTICLES} 기(?:다|입니다|예요|야|였다) 긴 길 길래 도록 거나 거든요? 건 건만 거라`,
+  `지만요? 지마(?:라|요|세요)? 게${FOCUS} 게끔 기${PARTICLES} 기(?:란|다|입니다|예요|야|였다) 긴 길 길래 도록 거나 거든요? 건 건만 거라`,
   `자${QUOTATION}? 자마자 잖[아니]요? 든[지가]? 듯이? 던${AFTER_ADNOMINAL} 더(?:니|라|라도|라고요?|라면|군요?|구나)`,
   '군요? 구나 구먼 소',
 );
@@ -65,7 +65,7 @@ const ENDING_SOURCES: Record<StemKind, string> = {
   noun: AFTER_NOUN,
   number: AFTER_NOUN,
   counter: AFTER_NOUN,
-  adverb: '(?:[은는도만나의]|이나|부터|까지|라도|야)?요?',
+  adverb: '(?:[은는도만나의서]|이나|부터|까지|라도|야)?요?',
   invariable: '요?',
   plain: AFTER_PLAIN,
   reduced: NASAL_ENDING,

@@ -34,8 +34,10 @@ function removeClitics(key: string, maxCount: number): string[] {
   // "vamos" loses its s before "nos" and "se", and "sentad" its d before "os".
   const hosts = [host.replace(/mo$/, 'mos'), ...(clitic.endsWith('os') ? [`${host}d`] : [])];
   const unaccentedHosts = hosts.map((candidate) => applyReplacements(candidate, ACCENT_RULES));
-  // The accent of "dé" and "está" is absent before one clitic: "deme", "estate".
-  const accentedHost = host.replace(/^de$/, 'dé').replace(/^esta$/, 'está');
+  // A final accent is absent before one clitic: "deme", "estate", "detente".
+  const accentedHost = host
+    .replace(/(?<=^d)e$|(?<=^est)a$|(?<=.[tv])e(?=n$)|(?<=.p)o(?=n$)/, '$&\u0301')
+    .normalize();
   return [accentedHost, ...unaccentedHosts, ...removeClitics(host, maxCount - 1)];
 }
 

@@ -1,4 +1,5 @@
 import { createAligner } from './alignment/createAligner';
+import { LOOKBEHIND } from './alignment/findNextMatch';
 import { findSubstitutions } from './findSubstitutions';
 import { createSegmentTracker } from './transcript/createSegmentTracker';
 import type { Hypothesis, Matcher, MatcherOptions, MatchUpdate } from './types';
@@ -12,6 +13,14 @@ export function createMatcher(options: MatcherOptions): Matcher {
   let nextTokenIndex = rangeStart;
   let substitutions: Map<number, string> | null = null;
 
+  /** Runs only when a token turns correct, so that revisions and rereading never move the index. */
+  function updateNextTokenIndex(readerIndex: number): void {
+    const isSelfCorrection =
+      readerIndex < nextTokenIndex && nextTokenIndex - readerIndex < LOOKBEHIND;
+    if (!isSelfCorrection) nextTokenIndex = readerIndex;
+    while (correctIndexes.has(nextTokenIndex)) nextTokenIndex += 1;
+  }
+
   function matchHypothesis(hypothesis: Hypothesis): MatchUpdate {
     tracker.addHypothesis(hypothesis, false);
     substitutions = null;
@@ -23,11 +32,7 @@ export function createMatcher(options: MatcherOptions): Matcher {
         correctIndexes.add(index);
       }
     }
-    // The index moves only with a newly correct token, so revisions and rereading leave it alone.
-    if (correctTokenIndexes.length > 0) {
-      nextTokenIndex = rangeStart + lastNode.tokenEnd;
-      while (correctIndexes.has(nextTokenIndex)) nextTokenIndex += 1;
-    }
+    if (correctTokenIndexes.length > 0) updateNextTokenIndex(rangeStart + lastNode.tokenEnd);
     return { correctTokenIndexes, nextTokenIndex };
   }
 

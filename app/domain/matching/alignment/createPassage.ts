@@ -4,14 +4,18 @@ import type { KeyFunction } from '../keys/types';
 import type { LanguageRules } from '../rules/types';
 import type { Passage } from './types';
 
-function indexTokens(tokens: readonly Token[]): Map<string, number[]> {
-  const indexesBySpelling = new Map<string, number[]>();
+/** Bounds the search in a passage that repeats itself many times. */
+const OCCURRENCES_PER_DIRECTION = 6;
+
+function indexBigrams(tokens: readonly Token[]): Map<string, number[]> {
+  const indexesByBigram = new Map<string, number[]>();
   tokens.forEach(({ normalized }, index) => {
-    const indexes = indexesBySpelling.get(normalized);
+    const bigram = `${normalized} ${tokens[index + 1]?.normalized ?? ''}`;
+    const indexes = indexesByBigram.get(bigram);
     if (indexes) indexes.push(index);
-    else indexesBySpelling.set(normalized, [index]);
+    else indexesByBigram.set(bigram, [index]);
   });
-  return indexesBySpelling;
+  return indexesByBigram;
 }
 
 export function createPassage(
@@ -20,12 +24,17 @@ export function createPassage(
   computeKeys: KeyFunction,
   rules: LanguageRules,
 ): Passage {
-  const indexesBySpelling = indexTokens(tokens);
-  return {
-    ...createKeyedText(text, tokens, computeKeys, new WeakMap()),
-    rules,
-    findBigram: (first, second) =>
-      indexesBySpelling.get(first)?.filter((index) => tokens[index + 1]?.normalized === second) ??
-      [],
-  };
+  const indexesByBigram = indexBigrams(tokens);
+
+  function findBigram(first: string, second: string, nearIndex: number): number[] {
+    const indexes = indexesByBigram.get(`${first} ${second}`) ?? [];
+    const firstAhead = indexes.findIndex((index) => index >= nearIndex);
+    const middle = firstAhead < 0 ? indexes.length : firstAhead;
+    return indexes.slice(
+      Math.max(0, middle - OCCURRENCES_PER_DIRECTION),
+      middle + OCCURRENCES_PER_DIRECTION,
+    );
+  }
+
+  return { ...createKeyedText(text, tokens, computeKeys, new WeakMap()), rules, findBigram };
 }

@@ -3,6 +3,8 @@ import type { AlignmentNode, Match, TextPair } from './types';
 
 /** The number of tokens that a single word can skip. */
 const LOOKAHEAD = 3;
+/** The number of tokens that a single word can go back, to correct or repeat one. */
+export const LOOKBEHIND = LOOKAHEAD + 1;
 /** After this many unmatched words the reader is off the text, and one word is weak evidence. */
 const MAX_MISS_COUNT = 3;
 /** The expected word alone is enough for this long, because a reader retries a hard word. */
@@ -38,9 +40,11 @@ function getCandidateIndexes(texts: TextPair, last: AlignmentNode, heardIndex: n
   const first = texts.heard.tokens[heardIndex];
   const second = texts.heard.tokens[heardIndex + 1];
   const indexes = new Set(
-    first && second ? texts.passage.findBigram(first.normalized, second.normalized) : [],
+    first && second
+      ? texts.passage.findBigram(first.normalized, second.normalized, last.tokenEnd)
+      : [],
   );
-  for (let offset = -LOOKAHEAD - 1; offset <= LOOKAHEAD; offset += 1) {
+  for (let offset = -LOOKBEHIND; offset <= LOOKAHEAD; offset += 1) {
     indexes.add(last.tokenEnd + offset);
   }
   return [...indexes.add(last.furthestTokenEnd)];

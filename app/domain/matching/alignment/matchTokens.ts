@@ -3,7 +3,6 @@ import type { Match, TextPair } from './types';
 
 /** Bounds the search, and allows for "one thousand nine hundred and ninety nine". */
 const MAX_KEY_COUNT = 10;
-const DIGIT_PATTERN = /\d/;
 
 interface Cursor {
   source: KeyedText;
@@ -46,15 +45,17 @@ export function matchTokens(
   tokenStart: number,
   heardStart: number,
 ): Match | null {
-  const spelling = passage.tokens[tokenStart]?.normalized;
-  const heardSpelling = heard.tokens[heardStart]?.normalized;
-  if (spelling === undefined || heardSpelling === undefined) return null;
+  if (!passage.tokens[tokenStart] || !heard.tokens[heardStart]) return null;
+  const isSpelledAlike = (offset: number): boolean =>
+    passage.tokens[tokenStart + offset]?.normalized ===
+    heard.tokens[heardStart + offset]?.normalized;
 
-  let longest: Match | null = null;
-  if (spelling === heardSpelling) {
-    longest = { tokenStart, tokenEnd: tokenStart + 1, heardStart, heardEnd: heardStart + 1 };
-    if (!DIGIT_PATTERN.test(spelling)) return longest;
-  }
+  let longest = isSpelledAlike(0)
+    ? { tokenStart, tokenEnd: tokenStart + 1, heardStart, heardEnd: heardStart + 1 }
+    : null;
+  // If the next tokens differ, a longer match may cover them too: 子供 and 子ども.
+  if (longest && isSpelledAlike(1)) return longest;
+
   const heardCursor = { source: heard, index: heardStart };
   for (const key of passage.getKeys(tokenStart)) {
     const passageCursor = { source: passage, index: tokenStart + key.tokenCount };

@@ -19,8 +19,8 @@ export interface AlignmentNode extends Match {
 
 export interface Passage extends KeyedText<Token> {
   rules: LanguageRules;
-  /** Returns each index at which the normalised tokens `first` and `second` are adjacent. */
-  findBigram: (first: string, second: string) => readonly number[];
+  /** Returns the indexes around `nearIndex` at which two normalised tokens are adjacent. */
+  findBigram: (first: string, second: string, nearIndex: number) => readonly number[];
 }
 
 export interface TextPair {

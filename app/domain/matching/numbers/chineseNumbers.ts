@@ -40,6 +40,7 @@ export const CHINESE_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
   digitNames: DIGIT_NAMES,
+  minusWords: ['负', '零下'],
   decimalWords: ['点'],
   ratioWords: ['比'],
   currencyNames: { '¥': ['元', '块', '日元'], $: ['美元'], '£': ['英镑'], '€': ['欧元'] },

@@ -78,6 +78,7 @@ export const ENGLISH_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
   digitNames: DIGIT_NAMES,
+  minusWords: ['minus', 'negative'],
   decimalWords: ['point'],
   ratioWords: ['to'],
   currencyNames: {
@@ -101,6 +102,5 @@ export const ENGLISH_NUMBERS: NumberRules = {
     { after: /^ ?¢/, templates: ['# cents'] },
     { after: /^ ?°/, templates: ['# degrees', '# degree'] },
     { after: /^[-–](?=\d)/, templates: ['# to'] },
-    { before: /(?:^|\s)[-−]$/, templates: ['minus #', 'negative #'] },
   ],
 };

@@ -39,6 +39,7 @@ export const FRENCH_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
   digitNames: ['zéro un deux trois quatre cinq six sept huit neuf'.split(' ')],
+  minusWords: ['moins'],
   decimalWords: ['virgule', 'point'],
   ratioWords: ['à', 'sur', 'pour'],
   readsHundredthsAsPair: true,
@@ -53,6 +54,5 @@ export const FRENCH_NUMBERS: NumberRules = {
     { after: /^ ?%/, templates: ['# pour cent'] },
     { after: /^ ?°/, templates: ['# degrés', '# degré'] },
     { after: /^[-–](?=\d)/, templates: ['# à'] },
-    { before: /(?:^|\s)[-−]$/, templates: ['moins #'] },
   ],
 };

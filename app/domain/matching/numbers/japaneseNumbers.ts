@@ -27,6 +27,7 @@ export const JAPANESE_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
   digitNames: DIGIT_NAMES,
+  minusWords: ['マイナス'],
   decimalWords: ['点'],
   ratioWords: ['対'],
   currencyNames: { '¥': ['円'], $: ['ドル'], '£': ['ポンド'], '€': ['ユーロ'] },

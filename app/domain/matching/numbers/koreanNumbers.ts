@@ -44,6 +44,7 @@ export const KOREAN_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
   digitNames: ['영일이삼사오육칠팔구', '공일이삼사오육칠팔구'].map((names) => Array.from(names)),
+  minusWords: ['마이너스', '영하'],
   decimalWords: ['점'],
   ratioWords: ['대'],
   currencyNames: { '₩': ['원'], $: ['달러'], '£': ['파운드'], '€': ['유로'], '¥': ['엔'] },

@@ -36,6 +36,7 @@ export const SPANISH_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
   digitNames: ['cero uno dos tres cuatro cinco seis siete ocho nueve'.split(' ')],
+  minusWords: ['menos'],
   decimalWords: ['coma', 'punto', 'con'],
   readsHundredthsAsPair: true,
   ratioWords: ['a'],
@@ -59,6 +60,5 @@ export const SPANISH_NUMBERS: NumberRules = {
     { after: /^\.(?:[oa]|er)\b/, templates: ['#'] },
     { after: /^ ?°/, templates: ['# grados', '# grado'] },
     { after: /^[-–](?=\d)/, templates: ['# a'] },
-    { before: /(?:^|\s)[-−]$/, templates: ['menos #'] },
   ],
 };

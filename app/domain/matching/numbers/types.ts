@@ -6,6 +6,7 @@ export interface NumberRules {
   spellTime: (hour: number, minute: number) => string[];
   /** The words for the digits 0 to 9, as read one at a time. */
   digitNames: readonly (readonly string[])[];
+  minusWords: readonly string[];
   decimalWords: readonly string[];
   /** The words for the colon in a ratio or a score. */
   ratioWords: readonly string[];

@@ -7,6 +7,7 @@ import type { ContextRule, LanguageRules, SpokenForm, TokenContext } from './typ
 const PART_PATTERN = new RegExp(`${NUMERAL_SOURCE}|[가-힣]+|[^\\d가-힣]+`, 'g');
 /** The rest of a number whose thousands are separated by spaces: "10 000". */
 const DIGIT_GROUPS_PATTERN = /^(?: \d{3})+(?!\d)/;
+const MINUS_SIGN_PATTERN = /(?:^|[^\da-z])[-−]$/;
 const DIGIT_PATTERN = /\d/;
 
 function applyContextRules(
@@ -16,8 +17,8 @@ function applyContextRules(
 ): SpokenForm[] {
   const forms: SpokenForm[] = [];
   for (const rule of rules) {
-    const match = rule.after ? rule.after.exec(after) : [''];
-    if (!match || (rule.before && !rule.before.test(before))) continue;
+    const match = (rule.after ?? /^/).exec(after);
+    if (!match || rule.before?.test(before) === false) continue;
     for (const template of rule.templates) {
       const filledTemplate = template.replace('$1', match[1] ?? '');
       for (const phrase of phrases) {
@@ -44,6 +45,9 @@ function expandParts(rules: LanguageRules, { before, text, after }: TokenContext
 
 function getNumberForms(rules: LanguageRules, context: TokenContext): SpokenForm[] {
   const phrases = [...rules.expandWord(context), ...expandParts(rules, context)];
+  if (MINUS_SIGN_PATTERN.test(context.before)) {
+    phrases.push(...combinePhrases(rules.numbers.minusWords, phrases));
+  }
   return [
     ...phrases.map((words) => ({ words, extraLength: 0 })),
     ...applyContextRules(rules.numbers.symbolRules, context, phrases),

@@ -1,0 +1,65 @@
+import { createNodeDictionary } from '../../../../scripts/dictionary/createNodeDictionary';
+import { isCharacterLanguage } from '../../text/language';
+import { tokenizeText } from '../../text/tokenizeText';
+import { createMatcher } from '../createMatcher';
+
+export const { loadPronunciations } = createNodeDictionary();
+
+export function createEmptyTable(language) {
+  return { language, getSoundKeys: () => [], segmentWords: () => [] };
+}
+
+/** Wraps a matcher with the state that a screen keeps. */
+export function startReading(text, pronunciations = createEmptyTable('en'), range = undefined) {
+  const passage = tokenizeText(text, pronunciations.language);
+  const matcher = createMatcher({
+    passage,
+    range: range ?? { tokenStart: 0, tokenEnd: passage.tokens.length },
+    pronunciations,
+  });
+  const correctIndexes = [];
+
+  function send(transcript, isFinal) {
+    const update = matcher.matchHypothesis({ transcript, isFinal });
+    correctIndexes.push(...update.correctTokenIndexes);
+    return update;
+  }
+
+  /** Sends one partial result for each word of `transcript`. */
+  function sendWordByWord(transcript) {
+    const unitPattern = isCharacterLanguage(passage.language) ? /\S/gu : /\S+/g;
+    for (const unit of transcript.matchAll(unitPattern)) {
+      send(transcript.slice(0, unit.index + unit[0].length), false);
+    }
+  }
+
+  const joinTokens = (isCorrect) =>
+    passage.tokens
+      .filter((token) => correctIndexes.includes(token.index) === isCorrect)
+      .map((token) => token.text)
+      .join(' ');
+
+  return {
+    matcher,
+    passage,
+    sendPartial: (transcript) => send(transcript, false),
+    sendFinal: (transcript) => send(transcript, true),
+    sendWordByWord,
+    /** Sends each transcript as a segment: its partial results, then its final one. */
+    say: (...transcripts) =>
+      transcripts.forEach((transcript) => {
+        sendWordByWord(transcript);
+        send(transcript, true);
+      }),
+    getCorrectIndexes: () => [...correctIndexes].sort((first, second) => first - second),
+    getCorrectText: () => joinTokens(true),
+    getPendingText: () => joinTokens(false),
+  };
+}
+
+/** Returns the tokens of `text` that stay pending after the recogniser writes `transcript`. */
+export function getPendingText(text, transcript, pronunciations) {
+  const reading = startReading(text, pronunciations);
+  reading.say(transcript);
+  return reading.getPendingText();
+}

@@ -24,18 +24,27 @@ const FUNCTION_WORD_CONTEXTS: readonly [RegExp, ChineseContext][] = [
   [/^(?:了le5|着zhe5|过guo5|得de5)/, 'verbSuffix'],
   [/^地de5/, 'adverbialSuffix'],
   [/^的de5/, 'attributiveSuffix'],
-  [/^得dei3/, 'modal'],
+  [/^(?:得dei3|会hui4)/, 'modal'],
+  [/^不bu4/, 'negation'],
+  [/^了liao3/, 'potentialComplement'],
+  // These readings are the usual ones only before a suffix: 长得, 背着.
+  [/^(?:长zhang3|背bei1)/, 'suffixedVerb'],
+  // And these only after a counter: 一条缝.
+  [/^(?:缝feng4|曲qu3|铺pu4|钉ding1|磨mo4)/, 'countedNoun'],
   [/^[这那哪每几两半][a-z]/, 'number'],
 ];
 
 /** In the unit of word costs: 10 is a factor of e in probability. An unlisted pair costs 0. */
 const CONNECTION_COSTS: readonly [ChineseContext[], ChineseContext[], number][] = [
   [['number'], ['counter'], -25],
+  [['negation'], ['potentialComplement'], -20],
   [['degreeAdverb'], ['adjective'], -25],
-  [['verb'], ['verbSuffix'], -25],
-  [['adjective'], ['verbSuffix'], -10],
+  [['counter'], ['countedNoun'], -20],
+  [['verb', 'adjective'], ['verbSuffix'], -25],
+  [['suffixedVerb'], ['verbSuffix'], -40],
   [['adjective'], ['attributiveSuffix'], -14],
-  [['boundary', 'pronoun', 'adverb', 'noun'], ['modal'], -15],
+  [['boundary', 'pronoun', 'noun'], ['modal'], -15],
+  [['adverb'], ['modal'], -28],
   [['modal'], ['boundary', 'verbSuffix', 'degreeAdverb'], 20],
   [['adjective', 'adverb'], ['adverbialSuffix'], -10],
   [['adverbialSuffix'], ['verb', 'preposition'], -13],

@@ -4,7 +4,7 @@ const MAX_SENSE_COUNT = 3;
 const MAX_SYNONYM_COUNT = 3;
 const MAX_SENSE_LENGTH = 90;
 const NOTE_PATTERN =
-  /^(?:\([^)]*\) )*(?:CL:|(?:[\w-]+ ){0,2}(?:variant of|pr\.)|see |also written|same as|used in \S+\[|abbr\. (?:for|of|to) \S+$|Kangxi radical)/i;
+  /^(?:\([^)]*\) )*(?:CL:|(?:[\w-]+ ){0,2}(?:variant of|pr\.)|see |also written|same as|used in (?:\S+\[|(?:\w+ )?names)|abbr\. (?:for|of|to) \S+$|Kangxi radical)/i;
 const MINOR_LABEL_PATTERN =
   /\((?:[^)]*[ ,])?(?:literary|old|archaic|classical|dialect|slang|Cantonese|Buddhism|TCM|neologism)\b[^)]*\)/;
 const LABEL_PATTERN =

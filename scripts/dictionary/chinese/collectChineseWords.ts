@@ -20,7 +20,8 @@ export interface ChineseWord {
 
 const UNLISTED_FREQUENCY = 2;
 const MIN_GLOSSARY_FREQUENCY = 300;
-const MAX_UNLISTED_LENGTH = 3;
+const MIN_NAME_FREQUENCY = 40;
+const MIN_LONG_WORD_FREQUENCY = 4;
 const TIER_RANKS = { everyday: 100_000, minor: 200_000 };
 /** Characters that Hong Kong and older books print in place of CC-CEDICT's Traditional ones. */
 const REGIONAL_VARIANTS = ['裡裏', '為爲', '著着', '臺台', '麼麽', '線綫', '眾衆', '吃喫', '床牀'];
@@ -59,6 +60,13 @@ function isSameReading(word: ChineseWord, entry: CedictEntry): boolean {
   );
 }
 
+function isRareWord({ simplified, isName }: CedictEntry, jiebaWord?: JiebaWord): boolean {
+  const frequency = jiebaWord?.frequency ?? 0;
+  if (simplified.length === 1) return false;
+  if (isName && simplified.length > 2) return frequency < MIN_NAME_FREQUENCY;
+  return frequency < (simplified.length > 3 ? MIN_LONG_WORD_FREQUENCY : 1);
+}
+
 function convertEntry(entry: CedictEntry, jiebaWord: JiebaWord | undefined): ChineseWord {
   const { simplified: headword, pinyin, definitions, everydaySenseCount, isName } = entry;
   const tier = everydaySenseCount > 0 ? 'everyday' : 'minor';
@@ -86,10 +94,10 @@ export function collectChineseWords(): Map<string, ChineseWord[]> {
     const { simplified, definitions } = entry;
     const jiebaWord = jiebaWords.get(simplified);
     const overrides = glossaryWords.get(simplified)?.filter((word) => isSameReading(word, entry));
-    const isRare = !jiebaWord && simplified.length > MAX_UNLISTED_LENGTH;
+
     // A character without a suitable definition is kept for its pinyin.
     const isUndefined = definitions.length === 0 && simplified.length > 1;
-    if (!overrides?.length && (isRare || isUndefined)) continue;
+    if (!overrides?.length && (isUndefined || isRareWord(entry, jiebaWord))) continue;
 
     const words = overrides?.length ? overrides : [convertEntry(entry, jiebaWord)];
     for (const spelling of listSpellings(entry)) {

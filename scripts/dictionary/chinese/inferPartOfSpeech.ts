@@ -1,4 +1,5 @@
 import type { PartOfSpeech } from '../../../app/domain/dictionary/types';
+import { findEnglishPartOfSpeech } from './findEnglishPartOfSpeech';
 import type { CedictEntry } from './readCedict';
 
 /** By the first letter of a jieba tag. Its noun and name tags are unreliable, and so the default. */
@@ -32,8 +33,5 @@ export function inferPartOfSpeech(entry: CedictEntry, jiebaTag = ''): PartOfSpee
 
   const taggedPartOfSpeech =
     jiebaTag === 'zg' ? undefined : PARTS_OF_SPEECH_BY_TAG[jiebaTag[0] ?? ''];
-  if (taggedPartOfSpeech) return taggedPartOfSpeech;
-  if (/^\w{4,}(?<!fami|assemb|supp|f|bel|jel)ly(?:,|$)/.test(definition)) return 'adverb';
-  if (/^\w{3,}(?:ous|ful|less|ible|able|ical|ed)(?:,|$)/.test(definition)) return 'adjective';
-  return 'noun';
+  return taggedPartOfSpeech ?? findEnglishPartOfSpeech(definition.split(/,| \(/)[0] ?? '');
 }

@@ -78,14 +78,18 @@ export function collectJmdictWords(
         spellings.map((spelling) => ({ spelling, entry, rank: rank + ALIAS_RANK_PENALTY })),
       );
     }
+    const isSpeltAsOverride = overrides.some(({ spelling }) => spelling === written);
+    // A rare reading of a glossary word would only repeat it: かわゆい for 可愛い.
+    if (isSpeltAsOverride && !isCommonVariant(variant)) return [];
+
     const definitions = selectJmdictSenses(word, written);
     if (definitions.length === 0) return [];
     return spellings.map((spelling) => {
       const partOfSpeech =
         grammar.findPartOfSpeech(written, reading) ?? inferPartOfSpeech(variant, definitions);
-      // A rare kanji spelling, such as 珈琲, is no help to someone who tapped the kana.
-      const isUsuallyKana = isKanaText(spelling) && !/^[^ァ-ヴ]+$/.test(spelling);
-      const headword = isUsuallyKana ? spelling : written;
+      // A rare kanji spelling, such as 珈琲, is no help to someone who tapped the katakana.
+      const isKatakana = isKanaText(spelling) && convertToHiragana(spelling) !== spelling;
+      const headword = isKatakana ? spelling : written;
       const rank = rankVariant(variant) + (spelling === headword ? 0 : ALIAS_RANK_PENALTY);
       return { spelling, entry: { headword, reading, partOfSpeech, definitions }, rank };
     });

@@ -4,10 +4,11 @@ import { convertToHiragana, isKanaText } from '../../../app/domain/dictionary/ja
 import { findLeadingNumber } from '../../../app/domain/dictionary/japanese/numberReadings';
 import { FALLBACK_COST } from '../../../app/domain/dictionary/segmentation/lexicon';
 import type { DictionaryEntry, PartOfSpeech } from '../../../app/domain/dictionary/types';
-import { isCommonVariant } from './readJmdict';
+import { GLOSSARY_WORD_COST } from './applyGlossaryCosts';
 import type { IpadicEntry } from './readIpadic';
+import { isCommonVariant } from './readJmdict';
 
-export interface ExtraWord {
+interface ExtraWord {
   spelling: string;
   reading: string;
   /** The IPADIC tag whose context the word takes. */
@@ -16,17 +17,21 @@ export interface ExtraWord {
 }
 
 export const NOUN_TAG = '名詞,一般,*,*';
+const COUNTER_TAG = '名詞,接尾,助数詞,*';
 const TAGS: Partial<Record<PartOfSpeech, string>> = {
   noun: NOUN_TAG,
   name: NOUN_TAG,
   pronoun: '名詞,代名詞,一般,*',
   adjective: '名詞,形容動詞語幹,*,*',
   adverb: '副詞,助詞類接続,*,*',
+  determiner: '連体詞,*,*,*',
   interjection: '感動詞,*,*,*',
-  counter: '名詞,接尾,助数詞,*',
+  counter: COUNTER_TAG,
 };
-const GLOSSARY_WORD_COST = 35;
+
 const KANA_SPELLING_COST = 62;
+/** Two kana are often parts of other words, and a counter is rare without a number. */
+const AMBIGUOUS_WORD_COST = 80;
 const JMDICT_WORD_COST = 50;
 const MAX_KANJI_READING_COUNT = 2;
 
@@ -43,13 +48,16 @@ function listGlossaryWords(glossary: readonly DictionaryEntry[]): ExtraWord[] {
     const isInflected = partOfSpeech === 'adjective' && headword.endsWith('い');
     if (!tag || !reading || isInflected) return [];
     const word = { spelling: headword, reading: convertToHiragana(reading), tag };
+    if (tag === COUNTER_TAG) return [{ ...word, cost: AMBIGUOUS_WORD_COST }];
     const isShortKana = (spelling: string): boolean => isKanaText(spelling) && spelling.length < 3;
     return [
       { ...word, cost: GLOSSARY_WORD_COST },
       { ...word, spelling: reading, cost: KANA_SPELLING_COST },
     ]
       .filter(({ spelling }) => spelling.length > 1 && !isQuantity(spelling))
-      .map((extra) => (isShortKana(extra.spelling) ? { ...extra, cost: 80 } : extra));
+      .map((extra) =>
+        isShortKana(extra.spelling) ? { ...extra, cost: AMBIGUOUS_WORD_COST } : extra,
+      );
   });
 }
 
@@ -90,15 +98,13 @@ export function createExtraEntries(
   const spellings = new Set(ipadic.map((entry) => entry.spelling));
   const readings = new Set(ipadic.map((entry) => entry.spelling + entry.reading));
   const headwords = new Set(glossary.map((entry) => entry.headword));
-  const uninflectedReadings = new Set(
-    ipadic
-      .filter((entry) => entry.spelling === entry.baseForm)
-      .map((entry) => entry.spelling + entry.reading),
+  const getWordKey = ({ spelling, reading, tag }: ExtraWord): string =>
+    `${spelling} ${reading} ${tag === COUNTER_TAG}`;
+  const wordKeys = new Set(
+    ipadic.filter((entry) => entry.spelling === entry.baseForm).map(getWordKey),
   );
   return [
-    ...listGlossaryWords(glossary).filter(
-      (word) => !uninflectedReadings.has(word.spelling + word.reading),
-    ),
+    ...listGlossaryWords(glossary).filter((word) => !wordKeys.has(getWordKey(word))),
     ...listJmdictCompounds(jmdict).filter(
       ({ spelling }) => !spellings.has(spelling) && !headwords.has(spelling),
     ),

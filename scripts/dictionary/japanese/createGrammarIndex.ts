@@ -1,6 +1,7 @@
 import type { Conjugation } from '../../../app/domain/dictionary/japanese/japaneseAssets';
 import { convertToHiragana } from '../../../app/domain/dictionary/japanese/kana';
 import type { DictionaryEntry, PartOfSpeech } from '../../../app/domain/dictionary/types';
+import { groupValues } from '../groupValues';
 import { isProperName, type IpadicEntry } from './readIpadic';
 
 /** IPADIC's grammar for words that the glossary and JMdict list without it. */
@@ -38,17 +39,15 @@ function inferConjugation({ headword, reading, partOfSpeech }: DictionaryEntry):
 }
 
 export function createGrammarIndex(ipadic: readonly IpadicEntry[]): GrammarIndex {
-  const entriesByWord = new Map<string, IpadicEntry[]>();
   const baseEntries = ipadic
     .filter((entry) => entry.spelling === entry.baseForm)
     .sort((a, b) => Number(isProperName(a)) - Number(isProperName(b)) || a.cost - b.cost);
-  for (const entry of baseEntries) {
-    const key = entry.spelling + entry.reading;
-    entriesByWord.set(key, [...(entriesByWord.get(key) ?? []), entry]);
-  }
+  const entriesByWord = groupValues(
+    baseEntries.map((entry) => [entry.spelling + entry.reading, entry]),
+  );
 
-  function findEntries(spelling: string, reading: string | null): IpadicEntry[] {
-    return entriesByWord.get(spelling + convertToHiragana(reading ?? '')) ?? [];
+  function findEntries(spelling: string, reading: string): IpadicEntry[] {
+    return entriesByWord.get(spelling + convertToHiragana(reading)) ?? [];
   }
 
   function findPartOfSpeech(spelling: string, reading: string): PartOfSpeech | undefined {
@@ -57,11 +56,20 @@ export function createGrammarIndex(ipadic: readonly IpadicEntry[]): GrammarIndex
     return PARTS_OF_SPEECH_BY_TAG.find(([pattern]) => pattern.test(entry.tag))?.[1] ?? 'noun';
   }
 
+  /** An unlisted compound conjugates as the longest verb that it ends in: 冷え切る as 切る. */
+  function findConjugationTypes(spelling: string, reading: string): string[] {
+    if (spelling.length < 2) return [];
+    const types = [...reading]
+      .flatMap((_, index) => findEntries(spelling, reading.slice(index)))
+      .map((verb) => verb.conjugationType);
+    return types.length > 0 ? types : findConjugationTypes(spelling.slice(1), reading);
+  }
+
   /** Spelling cannot tell 帰る (godan) from 変える (ichidan), and the kana かえる is both. */
   function getConjugations(entry: DictionaryEntry): Conjugation[] {
     const conjugation = inferConjugation(entry);
     if (conjugation !== 'ichidan') return [conjugation];
-    const types = findEntries(entry.headword, entry.reading).map((verb) => verb.conjugationType);
+    const types = findConjugationTypes(entry.headword, entry.reading ?? '');
     if (!types.some((type) => type.startsWith('五段'))) return ['ichidan'];
     return types.some((type) => type.startsWith('一段')) ? ['ichidan', 'godan'] : ['godan'];
   }

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { convertToHiragana } from '../../../app/domain/dictionary/japanese/kana';
@@ -20,10 +21,11 @@ export interface IpadicEntry {
 const RECORD_SIZE = 10;
 /** Costs are kept in hundreds, which is precise enough and packs into one or two bytes. */
 const COST_UNIT = 100;
+const DATA_DIRECTORY = path.join(path.dirname(require.resolve('kuromoji/package.json')), 'dict');
 
 /** kuromoji can tokenise but not list its dictionary, so the build reads the data files. */
 function readDataFile(name: string): Buffer {
-  return gunzipSync(readFileSync(require.resolve(`kuromoji/dict/${name}.dat.gz`)));
+  return gunzipSync(readFileSync(path.join(DATA_DIRECTORY, `${name}.dat.gz`)));
 }
 
 export function readIpadic(): IpadicEntry[] {

@@ -15,6 +15,10 @@ export const CHINESE_CONTEXTS = [
   'counter',
   'particle',
   'modal',
+  'suffixedVerb',
+  'countedNoun',
+  'negation',
+  'potentialComplement',
   'degreeAdverb',
   'verbSuffix',
   'adverbialSuffix',
@@ -42,5 +46,5 @@ export type StoredChineseEntry = [
 /** A string value is the Simplified key that holds a Traditional spelling's entries. */
 export const CHINESE_ENTRIES: ShardedTable<StoredChineseEntry[] | string> = {
   name: 'zh-entries',
-  shardCount: 80,
+  shardCount: 128,
 };

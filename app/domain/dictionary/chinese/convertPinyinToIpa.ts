@@ -1,16 +1,14 @@
-function parseTable(pairs: string): ReadonlyMap<string, string> {
-  return new Map(pairs.split(' ').map((pair) => pair.split(':') as [string, string]));
-}
+import { parsePairs } from '../segmentation/parsePairs';
 
-const INITIALS = parseTable(
+const INITIALS = parsePairs(
   'b:p p:pʰ d:t t:tʰ g:k k:kʰ h:x j:tɕ q:tɕʰ x:ɕ zh:ʈʂ ch:ʈʂʰ sh:ʂ r:ʐ z:ts c:tsʰ',
 );
-const FINALS = parseTable(
+const FINALS = parsePairs(
   'e:ɤ ao:au en:ən ang:aŋ eng:əŋ ong:ʊŋ er:aɚ ia:ja ie:jɛ iao:jau iu:jou iou:jou ian:jɛn io:jo ' +
     'iang:jaŋ ing:iŋ iong:jʊŋ ua:wa uo:wo uai:wai ui:wei uei:wei uan:wan un:wən uen:wən ' +
     'uang:waŋ ueng:wəŋ v:y ve:ɥɛ van:ɥɛn vn:yn ng:ŋ r:ɚ',
 );
-const TONE_LETTERS = parseTable('1:˥ 2:˧˥ 3:˨˩˦ 4:˥˩');
+const TONE_LETTERS = parsePairs('1:˥ 2:˧˥ 3:˨˩˦ 4:˥˩');
 const INITIAL_PATTERN = /^(?:[zcs]h|[^aeiouv])(?=[aeiouv])/;
 
 /** Undoes pinyin's spelling conventions, so that each final has one spelling. */

@@ -1,3 +1,4 @@
+import { applyReplacements, type Replacement } from '../applyReplacements';
 import { convertToHiragana } from './kana';
 
 const VOWELS = ['a', 'i', 'ɯ', 'e', 'o'];
@@ -20,7 +21,7 @@ const SMALL_VOWELS = 'ぁぃぅぇぉ';
 const SMALL_GLIDES = 'ゃ-ゅ-ょ';
 const MORA_PATTERN = /([^ぁぃぅぇぉゃゅょ]?)([ぁぃぅぇぉゃゅょ]?)/g;
 /** Applied in order to the concatenated morae, in which ん, っ and ー are still kana. */
-const SOUND_CHANGES: readonly [RegExp, string][] = [
+const SOUND_CHANGES: readonly Replacement[] = [
   [/([aiɯeo])(?:ー+|\1)|(o)ɯ|(e)i/g, '$1$2$3ː'],
   [/ん(?=[pbm])/g, 'm'],
   [/ん(?=[kɡ])/g, 'ŋ'],
@@ -56,5 +57,5 @@ export function convertKanaToIpa(reading: string): string {
     MORA_PATTERN,
     (_, kana: string, smallKana: string) => convertMora(kana, smallKana),
   );
-  return SOUND_CHANGES.reduce((ipa, [pattern, sound]) => ipa.replace(pattern, sound), morae);
+  return applyReplacements(morae, SOUND_CHANGES);
 }

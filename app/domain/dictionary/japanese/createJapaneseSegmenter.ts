@@ -14,6 +14,7 @@ function isKatakanaCode(code: number): boolean {
 
 /** A whole run of katakana may be one unlisted loanword or name. */
 function findKatakanaEnd(text: string, charStart: number): number {
+  if (isKatakanaCode(text.charCodeAt(charStart - 1))) return charStart;
   let charEnd = charStart;
   while (isKatakanaCode(text.charCodeAt(charEnd))) charEnd += 1;
   return charEnd;

@@ -11,6 +11,9 @@ import {
 } from './numberReadings';
 
 const TRAILING_DIGITS_PATTERN = /[\d０-９]+(?= ?$)/;
+const FIRST_OF_MONTH_PATTERN = /月[一1１]日$/;
+/** 何 is なん, not なに, before these sounds. */
+const NAN_PATTERN = /^何[だでのとてな]/;
 const MAX_DIGIT_COUNT = 6;
 
 /** Returns a function that gives a word's morphemes their furigana. */
@@ -39,9 +42,12 @@ export function createWordAnnotator(
     }
     const counter = text.slice(last.charStart, last.charEnd);
     const reading = spellInKana(text, last, annotateMorphemes(text, [last]));
-    if (number) return readCountedNumber(number, counter, reading).join('');
 
     const precedingText = text.slice(Math.max(0, charStart - MAX_DIGIT_COUNT), charStart);
+    if (FIRST_OF_MONTH_PATTERN.test(precedingText + number + counter))
+      return number ? 'ついたち' : 'たち';
+    if (number) return readCountedNumber(number, counter, reading).join('');
+
     const digits = TRAILING_DIGITS_PATTERN.exec(precedingText)?.[0];
     return digits ? readCountedNumber(convertDigitsToKanji(digits), counter, reading)[1] : null;
   }
@@ -56,6 +62,10 @@ export function createWordAnnotator(
       charEnd: last.charEnd,
       annotations: annotateMorphemes(text, word),
     };
+
+    const [ruby] = segment.annotations;
+    if (ruby?.text === 'なに' && NAN_PATTERN.test(text.slice(charStart, charStart + 2)))
+      ruby.text = 'なん';
 
     const role = roles[last.contextId];
     if (role !== 'counter' && role !== 'numeral') return segment;

@@ -94,7 +94,12 @@ export function createDeinflectionRules(): DeinflectionRule[] {
   return [
     ...GODAN_PARADIGMS.flatMap(createGodanRules),
     ...createVerbRules('ichidan', ichidanStems, ['られる', 'れる', 'させる'], ['ろ', 'よ']),
-    ...createVerbRules('suru', suruStems, ['される', 'させる'], ['しろ', 'せよ', 'せず', 'せぬ']),
+    ...createVerbRules(
+      'suru',
+      suruStems,
+      ['される', 'させる', 'せられる'],
+      ['しろ', 'せよ', 'せず', 'せぬ'],
+    ),
     ...createKuruRules('こ', 'き', 'く'),
     ...createKuruRules('来', '来', '来'),
     ...createRules('る', 'godan', { adjective: ['んない'] }),

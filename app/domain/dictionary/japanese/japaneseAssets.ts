@@ -33,5 +33,5 @@ export type StoredJapaneseEntry = [
 
 export const JAPANESE_ENTRIES: ShardedTable<StoredJapaneseEntry[]> = {
   name: 'ja-entries',
-  shardCount: 96,
+  shardCount: 128,
 };

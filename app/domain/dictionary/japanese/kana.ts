@@ -43,6 +43,7 @@ function normalizeKana(kana: string, previousKana: string): string {
   if (kana === 'ゝ') return previousKana;
   if (kana === 'ゞ') return `${previousKana}\u3099`.normalize('NFC');
   if (kana !== 'ー') return HOMOPHONOUS_KANA[kana] ?? kana;
+  if (previousKana === '') return kana;
   const row = Object.entries(VOWEL_ROWS).find(([, members]) => members.includes(previousKana));
   return LENGTHENING_KANA[row?.[0] ?? ''] ?? '';
 }

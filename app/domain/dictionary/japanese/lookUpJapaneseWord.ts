@@ -11,8 +11,8 @@ const MAX_RANK_GAP = 9000;
 const CONTENT_PARTS_OF_SPEECH = ['noun', 'name', 'verb', 'number', 'counter', 'pronoun'];
 
 /** Respells the particles は and へ by their sound, and separates the う of 思う from its stem. */
-function getSpokenKana({ printedReading, entry, conjugation }: JapaneseMatch): string {
-  if (conjugation === 'godan' && printedReading === entry.reading) {
+function getSpokenKana({ printedReading, entry }: JapaneseMatch): string {
+  if (entry.partOfSpeech === 'verb' && printedReading === entry.reading) {
     return printedReading.replace(/う$/, '|う');
   }
   if (CONTENT_PARTS_OF_SPEECH.includes(entry.partOfSpeech) || !/[はへ]$/.test(entry.headword)) {
@@ -21,9 +21,12 @@ function getSpokenKana({ printedReading, entry, conjugation }: JapaneseMatch): s
   return printedReading.replace(/は$/, 'わ').replace(/へ$/, 'え');
 }
 
-function selectEntries(matches: readonly JapaneseMatch[], bestRank: number): DictionaryEntry[] {
+function selectEntries(matches: readonly JapaneseMatch[], best: JapaneseMatch): DictionaryEntry[] {
+  // A particle is rarely the stem of a verb that it happens to spell: に and 似る.
+  const isParticle = best.entry.partOfSpeech === 'particle';
   const entries = matches
-    .filter(({ rank }) => rank - bestRank <= MAX_RANK_GAP)
+    .filter(({ rank }) => rank - best.rank <= MAX_RANK_GAP)
+    .filter(({ entry }) => !isParticle || entry.headword === best.entry.headword)
     .map((match) => match.entry);
   return entries
     .filter(
@@ -55,22 +58,28 @@ async function lookUpQuantity(word: string, assets: AssetReader): Promise<WordLo
   return createLookup(reading, [match.entry, ...numeralEntries]);
 }
 
+/** Books print animals and emphasised words in katakana (ネコ), and drawls in small kana (ねぇ). */
+async function findRespeltEntries(word: string, assets: AssetReader): Promise<JapaneseMatch[]> {
+  const hiragana = convertToHiragana(word.replace(/[ぁぃぅぇぉ]+$/, ''));
+  if (hiragana === word || hiragana === '') return [];
+  const matches = await findJapaneseEntries(hiragana, assets);
+  // An inflected match would read a foreign name as a verb: カイタ is not 書いた.
+  return matches.filter(({ entry }) => convertToHiragana(entry.reading ?? '') === hiragana);
+}
+
 export async function lookUpJapaneseWord(
   printed: string,
   assets: AssetReader,
 ): Promise<WordLookup> {
   const word = printed.normalize('NFKC');
   let matches = await findJapaneseEntries(word, assets);
-  // Books print animals, plants and emphasised words in katakana: ネコ, キレイ.
-  if (matches.length === 0 && convertToHiragana(word) !== word) {
-    matches = await findJapaneseEntries(convertToHiragana(word), assets);
-  }
+  if (matches.length === 0) matches = await findRespeltEntries(word, assets);
   const [bestMatch] = matches;
   if (bestMatch) {
     return {
       ipa: convertKanaToIpa(getSpokenKana(bestMatch)),
       reading: isKanaText(word) ? word : bestMatch.printedReading,
-      entries: selectEntries(matches, bestMatch.rank),
+      entries: selectEntries(matches, bestMatch),
     };
   }
   if (isKanaText(word)) return createLookup(word, []);

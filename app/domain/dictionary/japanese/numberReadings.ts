@@ -1,20 +1,22 @@
-function parseReadings(pairs: string): ReadonlyMap<string, string> {
-  return new Map(pairs.split(' ').map((pair) => pair.split(':') as [string, string]));
-}
+import { parsePairs } from '../segmentation/parsePairs';
 
-const NUMERAL_READINGS = parseReadings(
+const NUMERAL_READINGS = parsePairs(
   '〇:ぜろ 零:れい 一:いち 二:に 三:さん 四:よん 五:ご 六:ろく 七:なな 八:はち 九:きゅう 十:じゅう ' +
     '百:ひゃく 千:せん 万:まん 億:おく 兆:ちょう 何:なん 数:すう 幾:いく',
 );
 const NUMERAL_PATTERN = new RegExp(`^[${[...NUMERAL_READINGS.keys()].join('')}]+`);
+const KANJI_DIGITS = '〇一二三四五六七八九';
 const MULTIPLIERS = '百千万億兆';
 /** Native Japanese numbers. They apply only to the whole number: 一人, but not 十一人. */
-const NATIVE_READINGS = parseReadings(
+const NATIVE_READINGS = parsePairs(
   '一人:ひと-り 二人:ふた-り 一つ:ひと-つ 二つ:ふた-つ 三つ:みっ-つ 四つ:よっ-つ 五つ:いつ-つ 六つ:むっ-つ ' +
     '七つ:なな-つ 八つ:やっ-つ 九つ:ここの-つ 二日:ふつ-か 三日:みっ-か 四日:よっ-か 五日:いつ-か ' +
     '六日:むい-か 七日:なの-か 八日:よう-か 九日:ここの-か 十日:とお-か 二十日:はつ-か ' +
-    '十四日:じゅうよっ-か 二十四日:にじゅうよっ-か 一晩:ひと-ばん 二晩:ふた-ばん 一粒:ひと-つぶ 一口:ひと-くち',
+    '十四日:じゅうよっ-か 二十四日:にじゅうよっ-か ',
 );
+/** Counters that take ひと and ふた for one and two. */
+const NATIVE_COUNTER_PATTERN = /^(?:[晩粒口皿箱袋組束房株桁]|通り|切れ|回り)$/;
+const NATIVE_NUMERALS = parsePairs('一:ひと 二:ふた');
 /** The reading of a number's last numeral before particular counters. */
 const IRREGULAR_NUMERALS: readonly [RegExp, string][] = [
   [/^四[人時年円]/, 'よ'],
@@ -22,8 +24,10 @@ const IRREGULAR_NUMERALS: readonly [RegExp, string][] = [
   [/^七[月時日]/, 'しち'],
   [/^九[月時日]/, 'く'],
 ];
-/** Lexicons list 分 as ぶん and 月 as つき too, but after a number these are far commoner. */
-const COUNTER_READINGS = parseReadings('月:がつ 日:にち 人:にん 時:じ 年:ねん 羽:わ 本:ほん 歩:ほ');
+/** These counters have other readings, but after a number these are far commoner. */
+const COUNTER_READINGS = parsePairs(
+  '分:ふん 月:がつ 日:にち 人:にん 時:じ 年:ねん 羽:わ 本:ほん 歩:ほ',
+);
 const VOICED_AFTER_N_PATTERN = /^[三千万何][本匹杯百千軒]|^三階/;
 const DAKUTEN = '\u3099';
 const HANDAKUTEN = '\u309a';
@@ -71,8 +75,10 @@ export function readNumber(number: string): string {
 
 /** Returns the readings of `number` and `counter` when spoken together: いっ and ぴき for 一匹. */
 export function readCountedNumber(number: string, counter: string, reading: string): ReadingPair {
-  const counterHead = counter.charAt(0);
-  const nativeReading = NATIVE_READINGS.get(number + counterHead);
+  const nativeNumeral = NATIVE_NUMERALS.get(number);
+  if (nativeNumeral && NATIVE_COUNTER_PATTERN.test(counter)) return [nativeNumeral, reading];
+
+  const nativeReading = NATIVE_READINGS.get(number + counter.charAt(0));
   const tail = /^(?:日間|日目|人目|つ目)$/.test(counter)
     ? reading.replace(/^(?:にち|にん|つ)/, '')
     : '';
@@ -90,11 +96,16 @@ export function readCountedNumber(number: string, counter: string, reading: stri
   return [numberReading.slice(0, -lastReading.length) + joinedNumeral, joinedCounter];
 }
 
-/** Returns kanji numerals that affect a counter as `digits` do: all of 1 to 99, else the last. */
+/** Returns kanji numerals that affect a counter as `digits` do: only the last two must be exact. */
 export function convertDigitsToKanji(digits: string): string {
   const value = Number(digits.normalize('NFKC'));
-  const tens = Math.floor(value / 10) % 10;
-  const hundreds = value < 100 ? '' : value % 1000 === 0 ? '千' : '百';
-  const tensText = tens === 0 ? '' : `${' 　二三四五六七八九'.charAt(tens).trim()}十`;
-  return hundreds + tensText + ' 一二三四五六七八九'.charAt(value % 10).trim() || '零';
+  if (value === 0) return '零';
+  const tensDigit = Math.floor(value / 10) % 10;
+  const multiplier = value % 1000 === 0 ? '千' : '百';
+  return [
+    value >= 100 ? multiplier : '',
+    tensDigit > 1 ? KANJI_DIGITS[tensDigit] : '',
+    tensDigit > 0 ? '十' : '',
+    value % 10 > 0 ? KANJI_DIGITS[value % 10] : '',
+  ].join('');
 }

@@ -6,11 +6,20 @@ import { findColumns } from './layout/findColumns';
 import { findParagraphs } from './layout/findParagraphs';
 import { mergeRows } from './layout/mergeRows';
 import { removeLineNumbers } from './layout/removeLineNumbers';
-import { removeMarginLines } from './layout/removeMarginLines';
+import { removePageNumbers } from './layout/removePageNumbers';
 import { removeReadingAids } from './layout/removeReadingAids';
+import { removeRunningHeads } from './layout/removeRunningHeads';
 import type { Flow } from './layout/types';
 import { mergeBoxes } from './mergeBoxes';
 import type { OcrPage, TextBlock } from './types';
+
+/** A letter, a digit, a gap-fill line, or punctuation that can stand on a line of its own. */
+const CONTENT_PATTERN = /[\p{L}\p{N}_—«»。」』！？]/u;
+
+/** Removes the stray marks that a recogniser finds in pictures and shadows. */
+function removeSpecks(page: OcrPage): OcrPage {
+  return { ...page, lines: page.lines.filter((line) => CONTENT_PATTERN.test(line.text)) };
+}
 
 function layOutFlow(flow: Flow, imageIndex: number, language: Language): Omit<TextBlock, 'id'>[] {
   const columns = findColumns(removeReadingAids(flow.lines, language), flow.frame);
@@ -30,10 +39,11 @@ function layOutFlow(flow: Flow, imageIndex: number, language: Language): Omit<Te
 
 /** Returns the text blocks of `pages` in reading order. `imageIndex` is the index in `pages`. */
 export function layOutPages(pages: readonly OcrPage[], language: Language): TextBlock[] {
-  return removeMarginLines(pages).flatMap((page, imageIndex) =>
-    createFlows(page, language)
-      .flatMap((flow) => layOutFlow(flow, imageIndex, language))
-      .filter((block) => block.lines.some((line) => line.wordBoxes.length > 0))
-      .map((block, blockIndex) => ({ id: `${imageIndex}-${blockIndex}`, ...block })),
+  return removeRunningHeads(pages.map(removeSpecks).map(removePageNumbers)).flatMap(
+    (page, imageIndex) =>
+      createFlows(page, language)
+        .flatMap((flow) => layOutFlow(flow, imageIndex, language))
+        .filter((block) => block.lines.some((line) => line.wordBoxes.length > 0))
+        .map((block, blockIndex) => ({ id: `${imageIndex}-${blockIndex}`, ...block })),
   );
 }

@@ -3,18 +3,30 @@ import type { OcrLine, OcrPage } from '../types';
 import { createLine } from './createLine';
 import { estimateTilt } from './estimateTilt';
 import { createFrame } from './frame';
+import { getQuantile } from './getQuantile';
 import { readWords } from './readWords';
 import { splitWhere } from '../splitWhere';
-import type { Flow, Line } from './types';
+import type { Flow, Line, Word } from './types';
 
 /** A gap between words of this many line heights may be a gutter that the recogniser crossed. */
 const MINIMUM_GUTTER_WIDTH = 1.2;
+const MINIMUM_GUTTER_RATIO = 1.5;
+const SPACE_QUANTILE = 0.2;
 const ELONGATION_RATIO = 1.5;
 
 function splitAtGaps(line: Line, language: Language): Line[] {
-  const maximumGap = line.height * MINIMUM_GUTTER_WIDTH;
-  const runs = splitWhere(line.words, (word, next) => next.left - word.right > maximumGap);
-  return runs.length === 1 ? [line] : runs.map((words) => createLine(words, language));
+  const split = (maximumGap: number): Word[][] =>
+    splitWhere(line.words, (word, next) => next.left - word.right > maximumGap);
+  const minimumGutter = line.height * MINIMUM_GUTTER_WIDTH;
+  if (split(minimumGutter).length === 1) return [line];
+
+  // The spaces of a justified line are wide too, but they are all alike.
+  const gaps = line.words
+    .slice(1)
+    .map((word, index) => word.left - (line.words[index]?.right ?? 0));
+  const spaceWidth = gaps.length > 2 ? getQuantile(gaps, SPACE_QUANTILE) : 0;
+  const runs = split(Math.max(minimumGutter, spaceWidth * MINIMUM_GUTTER_RATIO));
+  return runs.map((words) => createLine(words, language));
 }
 
 function createFlow(page: OcrPage, isVertical: boolean, language: Language): Flow {
@@ -31,9 +43,8 @@ function findVerticalLines(page: OcrPage): Set<OcrLine> {
   const longLines = page.lines.filter((line) => line.text.length > 1);
   const tallLines = longLines.filter((line) => getAspectRatio(line) > ELONGATION_RATIO);
   if (tallLines.length * 2 <= longLines.length) return new Set(tallLines);
-  // A line of one or two characters has no clear direction, and follows the majority.
-  const isVertical = (line: OcrLine): boolean =>
-    line.text.length === 1 || getAspectRatio(line) > 1 / ELONGATION_RATIO;
+  // A line of one character has no direction, and follows the majority.
+  const isVertical = (line: OcrLine): boolean => line.text.length === 1 || getAspectRatio(line) > 1;
   return new Set(page.lines.filter(isVertical));
 }
 

@@ -9,6 +9,14 @@ export function isColumnWide(line: Line): boolean {
   return line.right - line.left >= line.height * MINIMUM_COLUMN_WIDTH;
 }
 
+export function isCrossing(line: Line, gutter: number): boolean {
+  return line.left < gutter && line.right > gutter;
+}
+
+export function splitSides(lines: readonly Line[], gutter: number): [Line[], Line[]] {
+  return [lines.filter((line) => line.left < gutter), lines.filter((line) => line.left >= gutter)];
+}
+
 /** Returns the x position that has most lines on both sides and is crossed by fewest, if any. */
 export function findGutter(lines: readonly Line[]): number | undefined {
   const wideLines = lines.filter(isColumnWide);

@@ -7,13 +7,17 @@ import {
 } from '../../text/unwrapLines';
 import { splitWhere } from '../splitWhere';
 import { startsInLowerCase } from '../startsInLowerCase';
+import { isColumnWide } from './findGutter';
 import { measureRows, type Row } from './measureRows';
 import type { Line, Paragraph } from './types';
 
-const MINIMUM_OPEN_VERSE_LINE_COUNT = 2;
-const MINIMUM_PUNCTUATED_RATIO = 0.6;
+const MINIMUM_OPEN_ROW_COUNT = 2;
+const MINIMUM_PUNCTUATED_RATIO = 0.5;
 /** The width in Latin characters below which a paragraph of one line is a label or a title. */
 const MINIMUM_PROSE_WIDTH = 30;
+
+/** A comma, a hyphen, or a Japanese particle, after which first readers start a new line. */
+const UNFINISHED_END_PATTERN = /[-,，、はがをにへで]/;
 
 /** Rows that are joined into one line of the passage. */
 type Item = readonly Row[];
@@ -22,11 +26,11 @@ function isPunctuated(row: Row): boolean {
   return CLAUSE_END_PATTERN.test(row.line.text.slice(-1));
 }
 
-/** Returns whether the lines that end within a sentence were broken by the author. */
-function isVerse(rows: readonly Row[]): boolean {
+/** Returns whether the lines that end within a sentence were broken by the author: a poem or a list. */
+function hasDeliberateBreaks(rows: readonly Row[]): boolean {
   const openRows = rows.slice(0, -1).filter((row) => !row.endsSentence);
-  if (openRows.length < MINIMUM_OPEN_VERSE_LINE_COUNT || rows.every((row) => row.isLarge))
-    return false;
+  if (openRows.length < MINIMUM_OPEN_ROW_COUNT || rows.every((row) => row.isLarge)) return false;
+  if (rows.every((row) => !row.endsSentence && !isColumnWide(row.line))) return true;
   if (rows.every((row) => /^\P{L}*\p{Lu}\P{Lu}/u.test(row.line.text))) return true;
   return (
     openRows.filter(isPunctuated).length > openRows.length * MINIMUM_PUNCTUATED_RATIO &&
@@ -38,9 +42,10 @@ function isWrapped(row: Row, next: Row): boolean {
   const nextText = next.line.text;
   if (ITEM_START_PATTERN.test(nextText) && (isPunctuated(row) || !row.isFull)) return false;
   if (startsInLowerCase(nextText)) return true;
-  if (row.endsSentence)
-    return row.isFull && !next.isIndented && !QUOTATION_START_PATTERN.test(nextText);
-  return row.isFull || /[,，、-]$/.test(row.line.text) || (row.isLarge && next.isLarge);
+  if (next.isIndented && isPunctuated(row) && !ITEM_START_PATTERN.test(row.line.text)) return false;
+  if (row.endsSentence) return row.isFull && !QUOTATION_START_PATTERN.test(nextText);
+  if (row.isFull || (row.isLarge && next.isLarge)) return true;
+  return UNFINISHED_END_PATTERN.test(row.line.text.slice(-1)) && !/^\P{L}*\p{Lu}/u.test(nextText);
 }
 
 function isGroupBoundary(row: Row, next: Row): boolean {
@@ -51,17 +56,17 @@ function isGroupBoundary(row: Row, next: Row): boolean {
 
 /** Splits rows of one size and spacing. Consecutive one-line items, as in a list, stay together. */
 function groupItems(rows: readonly Row[]): Item[][] {
-  if (isVerse(rows)) return [rows.map((row) => [row])];
+  if (hasDeliberateBreaks(rows)) return [rows.map((row) => [row])];
   const items = splitWhere(rows, (row, next) => !isWrapped(row, next));
   const isTitle = (item: Item): boolean => item === items[0] && !item.some(isPunctuated);
   return splitWhere(items, (item, next) => item.length > 1 || next.length > 1 || isTitle(item));
 }
 
-/** Returns whether `item` is cut off in mid-sentence, by the end of its column. */
-function isInterrupted(item: Item): boolean {
+/** Returns whether `item` is cut off in mid-sentence, by a picture or the end of its column. */
+function isInterrupted(item: Item, lastRow: Row | undefined): boolean {
   const row = item.at(-1);
   if (!row || row.endsSentence || !row.isFull || /[:：]$/.test(row.line.text)) return false;
-  return item.length > 1 || getWidth(row.line.text) >= MINIMUM_PROSE_WIDTH;
+  return item.length > 1 || (row === lastRow && getWidth(row.line.text) >= MINIMUM_PROSE_WIDTH);
 }
 
 function createParagraph(items: readonly Item[], lastRow: Row | undefined): Paragraph {
@@ -69,7 +74,7 @@ function createParagraph(items: readonly Item[], lastRow: Row | undefined): Para
   const rows = items.flatMap((item) =>
     item.map((row) => ({
       line: row.line,
-      isWrapped: row !== item.at(-1) || (row === lastRow && isInterrupted(item)),
+      isWrapped: row !== item.at(-1) || isInterrupted(item, lastRow),
     })),
   );
   return { rows, isHeading };

@@ -59,27 +59,36 @@ function getRequiredWidth(nextLine: Line | undefined): number {
   return (word ? getWidth(word) : UNKNOWN_WORD_WIDTH) + FIT_TOLERANCE;
 }
 
+/** Returns the right margin of `column`, or Infinity for a list of words, which has none. */
+function getRightEdge(column: readonly Line[]): number {
+  const wideLines = column.filter(isColumnWide);
+  if (wideLines.length === 0 && !column.some(endsSentence)) return Infinity;
+  return Math.max(...(wideLines.length > 0 ? wideLines : column).map((line) => line.right));
+}
+
 /** Returns the rows of each of `columns`. */
 export function measureRows(columns: readonly (readonly Line[])[]): Row[][] {
   const bodySize = getBodyTypeSize(columns.flat());
   const bodyPitch = Math.min(getBodyPitch(columns), bodySize.height * MAXIMUM_PITCH);
 
   return columns.map((column) => {
-    const rightEdge = Math.max(...column.filter(isColumnWide).map((line) => line.right));
+    const rightEdge = getRightEdge(column);
     return column.map((line, index) => {
       const previousLine = column[index - 1];
       const nextLine = column[index + 1];
       const size = getTypeSize(line);
       const isLarge = isLargerType(size, bodySize);
       const pitch = isLarge ? Math.max(bodyPitch, line.height * HEADING_PITCH) : bodyPitch;
-      const isAtEdge = rightEdge - line.right < getRequiredWidth(nextLine) * size.advance;
+      const tolerance = isColumnWide(line)
+        ? getRequiredWidth(nextLine) * size.advance
+        : line.height;
       return {
         line,
         endsSentence: endsSentence(line),
         isLarge,
         isIndented: line.left - (previousLine ?? line).left > bodySize.height * MINIMUM_INDENT,
         isFull:
-          (isAtEdge && isColumnWide(line)) ||
+          rightEdge - line.right < tolerance ||
           hasCommonEdge(line, nextLine) ||
           hasCommonEdge(line, previousLine),
         hasSpaceBelow: (nextLine ?? line).centerY - line.centerY > pitch * PARAGRAPH_PITCH_RATIO,

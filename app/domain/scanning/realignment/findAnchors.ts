@@ -5,21 +5,30 @@ export interface TokenList {
   tokens: readonly CharRange[];
 }
 
-const PHRASE_LENGTH = 3;
-const AMBIGUOUS_INDEX = -1;
+interface Phrase {
+  tokenIndex: number;
+  tokenCount: number;
+  isUnique: boolean;
+}
+
+/** A phrase is shorter at the end of a sentence, because it never spans two. */
+const PHRASE_LENGTHS = [3, 2];
 const SENTENCE_BOUNDARY_PATTERN = /[.!?。！？\n]/;
 
-/** Maps each phrase within a sentence to the index of its first token, if it occurs only once. */
-function indexPhrases({ text, tokens }: TokenList): Map<string, number> {
-  const indexByPhrase = new Map<string, number>();
-  tokens.forEach((token, index) => {
-    const lastToken = tokens[index + PHRASE_LENGTH - 1];
-    if (!lastToken) return;
-    const phrase = text.slice(token.charStart, lastToken.charEnd);
-    if (SENTENCE_BOUNDARY_PATTERN.test(phrase)) return;
-    indexByPhrase.set(phrase, indexByPhrase.has(phrase) ? AMBIGUOUS_INDEX : index);
+function indexPhrases({ text, tokens }: TokenList): Map<string, Phrase> {
+  const phrases = new Map<string, Phrase>();
+  tokens.forEach((token, tokenIndex) => {
+    for (const tokenCount of PHRASE_LENGTHS) {
+      const lastToken = tokens[tokenIndex + tokenCount - 1];
+      const key = lastToken && text.slice(token.charStart, lastToken.charEnd);
+      if (!key || SENTENCE_BOUNDARY_PATTERN.test(key)) continue;
+      const phrase = phrases.get(key);
+      if (phrase) phrase.isUnique = false;
+      else phrases.set(key, { tokenIndex, tokenCount, isUnique: true });
+      return;
+    }
   });
-  return indexByPhrase;
+  return phrases;
 }
 
 /**
@@ -27,16 +36,17 @@ function indexPhrases({ text, tokens }: TokenList): Map<string, number> {
  * original token. This follows moved text, and leaves only short runs to be compared.
  */
 export function findAnchors(original: TokenList, edited: TokenList): (number | undefined)[] {
-  const originalIndexes = indexPhrases(original);
+  const originalPhrases = indexPhrases(original);
   const anchors = new Array<number | undefined>(edited.tokens.length).fill(undefined);
   const isUsed = new Uint8Array(original.tokens.length);
-  indexPhrases(edited).forEach((editedIndex, phrase) => {
-    const originalIndex = originalIndexes.get(phrase) ?? AMBIGUOUS_INDEX;
-    if (editedIndex === AMBIGUOUS_INDEX || originalIndex === AMBIGUOUS_INDEX) return;
-    for (let offset = 0; offset < PHRASE_LENGTH; offset += 1) {
-      if (isUsed[originalIndex + offset] || anchors[editedIndex + offset] !== undefined) continue;
-      anchors[editedIndex + offset] = originalIndex + offset;
-      isUsed[originalIndex + offset] = 1;
+  indexPhrases(edited).forEach((phrase, key) => {
+    const originalPhrase = originalPhrases.get(key);
+    if (!phrase.isUnique || !originalPhrase?.isUnique) return;
+    for (let offset = 0; offset < phrase.tokenCount; offset += 1) {
+      const originalIndex = originalPhrase.tokenIndex + offset;
+      if (isUsed[originalIndex] || anchors[phrase.tokenIndex + offset] !== undefined) continue;
+      anchors[phrase.tokenIndex + offset] = originalIndex;
+      isUsed[originalIndex] = 1;
     }
   });
   return anchors;

@@ -1,6 +1,7 @@
 import { sliceText } from '../../text/ranges';
 import { findAnchors, type TokenList } from './findAnchors';
-import { matchWords, type Match } from './matchWords';
+import type { Match } from './matchEqualItems';
+import { matchWords } from './matchWords';
 
 function getWords({ text, tokens }: TokenList, indexes: readonly number[]): string[] {
   return indexes.flatMap((index) => {

@@ -1,26 +1,7 @@
-import { diffArrays } from 'diff';
+import { matchEqualItems, type Match } from './matchEqualItems';
 
-export type Match = readonly [originalIndex: number, editedIndex: number];
-
-/** Bounds the quadratic cost of comparing texts that have little in common. */
-const MAXIMUM_EDIT_LENGTH = 600;
 const MAXIMUM_RETYPED_WORD_COUNT = 3;
 const MAXIMUM_CORRECTED_WORD_COUNT = 12;
-
-function matchEqualItems(original: string[], edited: string[]): Match[] {
-  const matches: Match[] = [];
-  let originalIndex = 0;
-  let editedIndex = 0;
-  const changes = diffArrays(original, edited, { maxEditLength: MAXIMUM_EDIT_LENGTH }) ?? [];
-  for (const { added, removed, count } of changes) {
-    for (let offset = 0; offset < count && !added && !removed; offset += 1) {
-      matches.push([originalIndex + offset, editedIndex + offset]);
-    }
-    if (!added) originalIndex += count;
-    if (!removed) editedIndex += count;
-  }
-  return matches;
-}
 
 function getLetters(words: readonly string[]): { letters: string[]; wordIndexes: number[] } {
   const lettersByWord = words.map((word) => Array.from(word.toLowerCase()));
@@ -50,11 +31,14 @@ function matchSimilarWords(originalWords: string[], editedWords: string[]): Matc
 }
 
 function matchReplacedWords(original: string[], edited: string[]): Match[] {
-  if (original.length === edited.length && edited.length <= MAXIMUM_RETYPED_WORD_COUNT) {
-    return edited.map((_, index) => [index, index]);
-  }
-  const isRewritten = Math.max(original.length, edited.length) > MAXIMUM_CORRECTED_WORD_COUNT;
-  return isRewritten ? [] : matchSimilarWords(original, edited);
+  const wordCount = Math.max(original.length, edited.length);
+  if (wordCount > MAXIMUM_CORRECTED_WORD_COUNT) return [];
+  if (wordCount > MAXIMUM_RETYPED_WORD_COUNT) return matchSimilarWords(original, edited);
+
+  // A few retyped words take the positions of those they replace, however unlike they are.
+  const matches = original.length === edited.length ? [] : matchSimilarWords(original, edited);
+  if (matches.length > 0) return matches;
+  return edited.slice(0, original.length).map((_, index) => [index, index]);
 }
 
 /** Matches the unchanged and the corrected words of `edited` with those of `original`, in order. */

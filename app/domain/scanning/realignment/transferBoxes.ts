@@ -1,7 +1,7 @@
 import type { CharRange } from '../../text/types';
 import { splitWhere } from '../splitWhere';
 import type { WordBox } from '../types';
-import type { Match } from './matchWords';
+import type { Match } from './matchEqualItems';
 
 function getLength(range: CharRange): number {
   return range.charEnd - range.charStart;

@@ -1,16 +1,14 @@
-import { findWordRange } from '../../app/domain/dictionary/findWordRange';
+import { findWordRanges } from '../../app/domain/dictionary/findWordRange';
 import type { PronunciationTable } from '../../app/domain/dictionary/types';
-import { findTokenRanges } from '../../app/domain/text/findTokenRanges';
 
 /** Returns the running words of `text` as a tap would select them, except those with digits. */
 export function listPrintedWords(text: string, pronunciations: PronunciationTable): string[] {
-  const words: string[] = [];
-  let previousEnd = 0;
-  for (const token of findTokenRanges(text, pronunciations.language)) {
-    if (token.charStart < previousEnd) continue;
-    const { charStart, charEnd } = findWordRange(text, token.charStart, pronunciations);
-    words.push(text.slice(charStart, charEnd));
-    previousEnd = charEnd;
-  }
-  return words.filter((word) => !/\p{Nd}/u.test(word));
+  return text
+    .split('\n')
+    .flatMap((line) =>
+      findWordRanges(line, pronunciations).map(({ charStart, charEnd }) =>
+        line.slice(charStart, charEnd),
+      ),
+    )
+    .filter((word) => !/\p{Nd}/u.test(word));
 }

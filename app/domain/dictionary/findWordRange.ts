@@ -30,6 +30,14 @@ function findCompoundRanges(text: string, language: Language): CharRange[] {
   return ranges;
 }
 
+/** Returns the range of each printed word of `text`, in order. */
+export function findWordRanges(text: string, pronunciations: PronunciationTable): CharRange[] {
+  const { language } = pronunciations;
+  return isCharacterLanguage(language)
+    ? pronunciations.segmentWords(text)
+    : findCompoundRanges(text, language);
+}
+
 /**
  * Returns the printed word to look up for the token at `charIndex`: the covering dictionary word
  * in Chinese and Japanese, and the token or its whole hyphenated compound elsewhere. The range is
@@ -40,16 +48,10 @@ export function findWordRange(
   charIndex: number,
   pronunciations: PronunciationTable,
 ): CharRange {
-  const { language } = pronunciations;
-  const isSegmented = isCharacterLanguage(language);
+  const isSegmented = isCharacterLanguage(pronunciations.language);
   const boundaryPattern = isSegmented ? SENTENCE_BOUNDARY_PATTERN : WHITESPACE_PATTERN;
   const { charStart: offset, charEnd } = findContextRange(text, charIndex, boundaryPattern);
-  const context = text.slice(offset, charEnd);
-  const ranges = isSegmented
-    ? pronunciations.segmentWords(context)
-    : findCompoundRanges(context, language);
-
-  const wordRange = ranges.find(
+  const wordRange = findWordRanges(text.slice(offset, charEnd), pronunciations).find(
     (range) => offset + range.charStart <= charIndex && charIndex < offset + range.charEnd,
   );
   if (!wordRange) return { charStart: charIndex, charEnd: charIndex };

@@ -9,7 +9,7 @@ import type { Dictionary } from './Dictionary';
 type ReadAsset = (assetName: string) => Promise<string>;
 
 // These limits keep the cached data under 25 MB of heap.
-const MAX_CACHED_SHARDS = 24;
+const MAX_CACHED_SHARDS = 16;
 const MAX_CACHED_PRONUNCIATION_TABLES = 1;
 
 function createAssetReader(readAsset: ReadAsset): AssetReader {

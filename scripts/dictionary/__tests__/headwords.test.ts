@@ -20,6 +20,7 @@ test.each([
   ['en', 'don’t', "don't"],
   ['en', 'others', 'other'],
   ['en', 'constructor', 'constructor'],
+  ['en', 'cliché', 'cliche'],
   ['es', 'tuvieron', 'tener'],
   ['es', 'dámelo', 'dar'],
   ['es', 'hizo', 'hacer'],
@@ -58,6 +59,13 @@ test.each([
   ['ko', '마셔', '마시다'],
   ['ko', '뭡니까', '뭐'],
   ['ko', '친구들에게도', '친구'],
+  ['ko', '가셨겠지만', '가다'],
+  ['ko', '먹는다고요', '먹다'],
+  ['ko', '의사였어요', '의사'],
+  ['ko', '읽을거예요', '읽다'],
+  ['ko', '갑시다', '가다'],
+  ['ko', '공부하기는', '공부하다'],
+  ['ko', '본떴다', '본뜨다'],
   ['ja', '飲みました', '飲む'],
 ])('resolves the %s form %s to %s', async (language, word, expectedHeadword) => {
   const headwords = await getHeadwords(word, language);

@@ -4,7 +4,7 @@ import { listPrintedWords } from '../listPrintedWords';
 
 const dictionary = createNodeDictionary();
 
-async function findMissingWords({ text, language, properNames }) {
+async function findMissingWords(text, language, properNames) {
   const words = new Set(listPrintedWords(text, await dictionary.loadPronunciations(language)));
   const missingWords = [];
   for (const word of words) {
@@ -19,9 +19,10 @@ async function findMissingWords({ text, language, properNames }) {
 
 test.each(LANGUAGES)('has every word of the %s library except proper names', async (language) => {
   const items = require(`../../../content/library/${language}.json`);
+  const text = items.map((item) => item.text).join('\n');
+  const properNames = items.flatMap((item) => item.properNames);
 
-  const missingWords = [];
-  for (const item of items) missingWords.push(...(await findMissingWords(item)));
+  const missingWords = await findMissingWords(text, language, properNames);
 
   expect(items.length).toBeGreaterThan(0);
   expect(missingWords).toEqual([]);

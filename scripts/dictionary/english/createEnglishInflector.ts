@@ -1,6 +1,7 @@
 import lemmatizer from 'wink-lemmatizer';
 
 import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
+import { normalizeToken } from '../../../app/domain/text/normalizeToken';
 import { groupValues } from '../groupValues';
 import { parseWordTable } from '../parseWordTable';
 
@@ -57,7 +58,7 @@ function getCategory({ headword, partOfSpeech }: DictionaryEntry): Category | un
   return CATEGORIES.find((category) => category === partOfSpeech);
 }
 
-/** Returns a function that lists an entry's inflections, of those that are in `knownWords`. */
+/** Returns a function that lists an entry's unaccented form and its forms in `knownWords`. */
 export function createEnglishInflector(
   knownWords: ReadonlySet<string>,
 ): (entry: DictionaryEntry) => string[] {
@@ -70,12 +71,12 @@ export function createEnglishInflector(
   );
 
   return (entry) => {
-    const word = entry.headword.toLowerCase();
+    const word = normalizeToken(entry.headword);
     const category = getCategory(entry);
-    if (!category) return [];
+    if (!category) return [word];
     const paradigm = PARADIGMS.get(`${word}:${category}`);
     if (paradigm || word.length <= 2) return paradigm ?? [];
     const regularForms = getRegularForms(word, category).filter((form) => knownWords.has(form));
-    return [...regularForms, ...(irregularForms.get(`${word}:${category}`) ?? [])];
+    return [word, ...regularForms, ...(irregularForms.get(`${word}:${category}`) ?? [])];
   };
 }

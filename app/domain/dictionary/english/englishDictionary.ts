@@ -1,4 +1,5 @@
 import type { Accent } from '../../text/language';
+import { normalizeToken } from '../../text/normalizeToken';
 import { createSpacedPronunciations } from '../createSpacedPronunciations';
 import { readForm } from '../formTables';
 import type { AssetReader, LanguageDictionary } from '../LanguageDictionary';
@@ -42,11 +43,12 @@ function findSoundKeys(key: string, sounds: PackedMap): string[] {
   return findSoundKeys(parts.host, sounds).map((soundKey) => appendSuffix(soundKey, parts.suffix));
 }
 
+/** Accents are optional in English (café, naïve), so keys have none. */
 export const englishDictionary: LanguageDictionary = {
   lookUpWord: (word, assets, accent) =>
-    lookUpCompound(word, (key) => lookUpForm(key, assets, accent)),
+    lookUpCompound(word, (key) => lookUpForm(normalizeToken(key), assets, accent)),
   async loadPronunciations(assets) {
     const sounds = await assets.readJson<PackedMap>(ENGLISH_SOUNDS_ASSET);
-    return createSpacedPronunciations('en', (key) => findSoundKeys(key, sounds));
+    return createSpacedPronunciations('en', (key) => findSoundKeys(normalizeToken(key), sounds));
   },
 };

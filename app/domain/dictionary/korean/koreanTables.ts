@@ -26,5 +26,5 @@ export const KOREAN_ENTRIES: FormTables['entries'] = { name: 'ko-entries', shard
 /** Keyed by first syllable, so that one shard has every stem with which a word can start. */
 export const KOREAN_STEMS: ShardedTable<[stem: string, ...record: StemRecord][]> = {
   name: 'ko-stems',
-  shardCount: 16,
+  shardCount: 32,
 };

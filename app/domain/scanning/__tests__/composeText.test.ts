@@ -39,6 +39,14 @@ describe('text', () => {
     expect(scanPages(pages).text).toBe('The fox met Mr. Brown.');
   });
 
+  test('continues a paragraph that starts on the last line of a page', () => {
+    const pages = ['우리는 학교에 갑니다.\n\n\n교실에는 새 친구들이', '있습니다.'].map((text) =>
+      createOcrPage([text]),
+    );
+
+    expect(scanPages(pages, 'ko').text).toContain('친구들이 있습니다.');
+  });
+
   test('does not join a title page to the next page', () => {
     const pages = ['The Hungry Fox', 'Tom had a basket.'].map((text) => createOcrPage([text]));
 

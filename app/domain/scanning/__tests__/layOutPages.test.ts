@@ -77,6 +77,14 @@ describe('reading order', () => {
     expect(scanPages([page]).text).toBe(STORY);
   });
 
+  test('keeps hanging list numbers in the right column', () => {
+    const questions = { text: '1.    Who ran down the hill?\n2.    What did Tom give it?', x: 460 };
+
+    const { text } = scanPages([createOcrPage([LEFT_COLUMN, questions])]);
+
+    expect(text).toMatch(/asked\s+1. Who ran down the hill\?\s+2. What did Tom give it\?$/);
+  });
+
   test('measures the tilt from the margin when there are no word boxes', () => {
     const page = createOcrPage([LEFT_COLUMN, RIGHT_COLUMN], { tiltDegrees: -5 });
     const lines = page.lines.map((line) => ({ ...line, words: [] }));

@@ -1,7 +1,8 @@
+import { getMedian } from './getQuantile';
 import type { Line } from './types';
 
-/** How far a gutter lies from the left edge of a line, in line heights. */
-const GUTTER_OFFSET = 0.5;
+/** How many line heights a column may start before its long lines, as a list number does. */
+const MAXIMUM_OUTDENT = 3;
 /** Narrower text, in line heights, is a list number or a label rather than a column. */
 const MINIMUM_COLUMN_WIDTH = 4.5;
 
@@ -21,21 +22,19 @@ export function splitSides(lines: readonly Line[], gutter: number): [Line[], Lin
 export function findGutter(lines: readonly Line[]): number | undefined {
   const wideLines = lines.filter(isColumnWide);
   const rightEdges = Float64Array.from(wideLines, (line) => line.right).sort();
-  const leftEdges = Float64Array.from(
-    wideLines,
-    (line) => line.left - line.height * GUTTER_OFFSET,
-  ).sort();
+  const leftEdges = Float64Array.from(wideLines, (line) => line.left).sort();
+  const outdent = getMedian(wideLines.map((line) => line.height)) * MAXIMUM_OUTDENT;
 
   let bestGutter: number | undefined;
   let bestScore = -Infinity;
   let leftCount = 0;
-  leftEdges.forEach((gutter, index) => {
-    while ((rightEdges[leftCount] ?? Infinity) <= gutter) leftCount += 1;
+  leftEdges.forEach((leftEdge, index) => {
+    while ((rightEdges[leftCount] ?? Infinity) < leftEdge) leftCount += 1;
     const rightCount = wideLines.length - index;
     const crossingCount = index - leftCount;
     const score = Math.min(leftCount, rightCount) / (1 + crossingCount);
     if (leftCount === 0 || score <= bestScore) return;
-    bestGutter = gutter;
+    bestGutter = Math.max(rightEdges[leftCount - 1] ?? 0, leftEdge - outdent);
     bestScore = score;
   });
   return bestGutter;

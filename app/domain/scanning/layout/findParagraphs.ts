@@ -13,7 +13,7 @@ import type { Line, Paragraph } from './types';
 
 const MINIMUM_OPEN_ROW_COUNT = 2;
 const MINIMUM_PUNCTUATED_RATIO = 0.5;
-/** The width in Latin characters below which a paragraph of one line is a label or a title. */
+/** The width in Latin characters below which a line on its own is a label or a title. */
 const MINIMUM_PROSE_WIDTH = 30;
 
 /** A comma, a hyphen, or a Japanese particle, after which first readers start a new line. */
@@ -63,18 +63,21 @@ function groupItems(rows: readonly Row[]): Item[][] {
 }
 
 /** Returns whether `item` is cut off in mid-sentence, by a picture or the end of its column. */
-function isInterrupted(item: Item, lastRow: Row | undefined): boolean {
+function isInterrupted(item: Item, column: readonly Row[]): boolean {
   const row = item.at(-1);
   if (!row || row.endsSentence || !row.isFull || /[:：]$/.test(row.line.text)) return false;
-  return item.length > 1 || (row === lastRow && getWidth(row.line.text) >= MINIMUM_PROSE_WIDTH);
+  if (item.length > 1) return true;
+  const isProse =
+    column.some((other) => other.endsSentence) || getWidth(row.line.text) >= MINIMUM_PROSE_WIDTH;
+  return isProse && row === column.at(-1);
 }
 
-function createParagraph(items: readonly Item[], lastRow: Row | undefined): Paragraph {
+function createParagraph(items: readonly Item[], column: readonly Row[]): Paragraph {
   const isHeading = items.flat().every((row) => row.isLarge);
   const rows = items.flatMap((item) =>
     item.map((row) => ({
       line: row.line,
-      isWrapped: row !== item.at(-1) || isInterrupted(item, lastRow),
+      isWrapped: row !== item.at(-1) || isInterrupted(item, column),
     })),
   );
   return { rows, isHeading };
@@ -85,6 +88,6 @@ export function findParagraphs(columns: readonly (readonly Line[])[]): Paragraph
   return measureRows(columns).flatMap((rows) =>
     splitWhere(rows, isGroupBoundary)
       .flatMap(groupItems)
-      .map((items) => createParagraph(items, rows.at(-1))),
+      .map((items) => createParagraph(items, rows)),
   );
 }

@@ -21,6 +21,15 @@ describe('after a pause', () => {
     expect(update.correctTokenIndexes).toEqual([]);
   });
 
+  test('accepts that lone word when a final result confirms it', () => {
+    const reading = startReading(PASSAGE);
+    ['the cat sat on the mat', 'the'].forEach(reading.sendPartial);
+
+    const update = reading.sendFinal('the');
+
+    expect(update.correctTokenIndexes).toEqual([6]);
+  });
+
   test('accepts the first word of a reset transcript at once if it is unambiguous', () => {
     const reading = startReading(PASSAGE);
     reading.sendPartial('the cat sat on the mat the');

@@ -2,7 +2,6 @@ import { toCardinal } from 'n2words/zh-Hans-CN';
 
 import { combinePhrases } from '../rules/combinePhrases';
 import type { TokenContext } from '../rules/types';
-import { spellDigits } from './spellNumeral';
 import type { NumberRules } from './types';
 
 const DIGIT_NAMES = ['零一二三四五六七八九', '〇一二三四五六七八九', '零幺二三四五六七八九'].map(
@@ -13,7 +12,7 @@ function spellCardinal(value: number): string {
   return toCardinal(value, { formal: false }).replace(/^一十/, '十');
 }
 
-function spellInteger(value: number, { before, text }: TokenContext): string[] {
+function spellInteger(value: number, { before }: TokenContext): string[] {
   const cardinal = spellCardinal(value);
   const phrases = [cardinal];
   // 两 counts things, hundreds and thousands, but is never an ordinal.
@@ -21,7 +20,6 @@ function spellInteger(value: number, { before, text }: TokenContext): string[] {
     phrases.push(cardinal.replace(/^二$|(?<!十)二(?=[百千万亿])/g, '两'));
     phrases.push(cardinal.replace(/(?<!十)二(?=[千万亿])/g, '两'));
   }
-  if (value >= 100 && text === String(value)) phrases.push(...spellDigits(DIGIT_NAMES, text));
   return [...new Set(phrases)];
 }
 
@@ -36,9 +34,14 @@ function spellTime(hour: number, minute: number): string[] {
   return combinePhrases(hours, ['点', '时'], minutes);
 }
 
+function spellFraction(numerator: number, denominator: number): string[] {
+  return [`${spellCardinal(denominator)}分之${spellCardinal(numerator)}`];
+}
+
 export const CHINESE_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
+  spellFraction,
   digitNames: DIGIT_NAMES,
   minusWords: ['负', '零下'],
   decimalWords: ['点'],

@@ -2,7 +2,6 @@ import { toCardinal, toOrdinal } from 'n2words/en-US';
 
 import { combinePhrases } from '../rules/combinePhrases';
 import type { TokenContext } from '../rules/types';
-import { spellDigits } from './spellNumeral';
 import type { NumberRules } from './types';
 
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
@@ -24,15 +23,14 @@ function spellYear(value: number): string {
   return `${century} ${value % 100 === 0 ? 'hundred' : spellDigitPair(value % 100)}`;
 }
 
-function spellInteger(value: number, { before, text, after }: TokenContext): string[] {
+function spellInteger(value: number, { before, after }: TokenContext): string[] {
   const phrases = [toCardinal(value)];
   if (value === 0) phrases.push('oh', 'nought');
   if (value >= 100) {
     phrases.push(toCardinal(value, { and: true }), toCardinal(value, { hundredPairing: true }));
     phrases.push(...phrases.map((phrase) => phrase.replace(/^one /, 'a ')));
+    if (/^10+$/.test(String(value))) phrases.push(toCardinal(value).replace(/^one /, ''));
     if (value < 10_000 && value % 1000 !== 0) phrases.push(spellYear(value));
-    if (text === String(value) && value % 100 !== 0)
-      phrases.push(...spellDigits(DIGIT_NAMES, text));
   }
   if (value >= 1 && value <= 31) {
     const ordinal = toOrdinal(value);
@@ -74,9 +72,17 @@ export function spellSuffixedNumeral(text: string): string[] {
   return [`${(isYear ? spellYear(value) : toCardinal(value)).replace(/y$/, 'ie')}s`];
 }
 
+function spellFraction(numerator: number, denominator: number): string[] {
+  const names = [denominator === 2 ? 'half' : toOrdinal(denominator)];
+  if (denominator === 4) names.push('quarter');
+  if (numerator === 1) return combinePhrases(['one', 'a', ''], names);
+  return names.map((name) => `${toCardinal(numerator)} ${name}s`);
+}
+
 export const ENGLISH_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
+  spellFraction,
   digitNames: DIGIT_NAMES,
   minusWords: ['minus', 'negative'],
   decimalWords: ['point'],

@@ -1,4 +1,4 @@
-import { toCardinal } from 'n2words/fr-FR';
+import { toCardinal, toOrdinal } from 'n2words/fr-FR';
 
 import { combinePhrases } from '../rules/combinePhrases';
 import type { NumberRules } from './types';
@@ -35,9 +35,16 @@ function spellTime(hour: number, minute: number): string[] {
   return [...phrases, ...combinePhrases(spellHour(hour + 1), [`moins ${remainder}`])];
 }
 
+function spellFraction(numerator: number, denominator: number): string[] {
+  const name = ['demi', 'tiers', 'quart'][denominator - 2] ?? toOrdinal(denominator);
+  const plural = numerator > 1 && denominator !== 3 ? 's' : '';
+  return [`${toCardinal(numerator)} ${name}${plural}`];
+}
+
 export const FRENCH_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
+  spellFraction,
   digitNames: ['zéro un deux trois quatre cinq six sept huit neuf'.split(' ')],
   minusWords: ['moins'],
   decimalWords: ['virgule', 'point'],

@@ -1,19 +1,16 @@
 import { toCardinal } from 'n2words/ja-JP';
 
 import { combinePhrases } from '../rules/combinePhrases';
-import type { TokenContext } from '../rules/types';
-import { spellDigits } from './spellNumeral';
 import type { NumberRules } from './types';
 
 const DIGIT_NAMES = ['〇一二三四五六七八九', '零一二三四五六七八九'].map((names) =>
   Array.from(names),
 );
 
-function spellInteger(value: number, { text }: TokenContext): string[] {
+function spellInteger(value: number): string[] {
   if (value === 0) return ['零', '〇', 'ゼロ'];
   const cardinal = toCardinal(value);
   const phrases = [cardinal, cardinal.replace(/(?<=^|[万億])千/g, '一千')];
-  if (value >= 100 && text === String(value)) phrases.push(...spellDigits(DIGIT_NAMES, text));
   return [...new Set(phrases)];
 }
 
@@ -23,9 +20,14 @@ function spellTime(hour: number, minute: number): string[] {
   return combinePhrases(hours, [`${toCardinal(minute)}分`, ...(minute === 30 ? ['半'] : [])]);
 }
 
+function spellFraction(numerator: number, denominator: number): string[] {
+  return [`${toCardinal(denominator)}分の${toCardinal(numerator)}`];
+}
+
 export const JAPANESE_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
+  spellFraction,
   digitNames: DIGIT_NAMES,
   minusWords: ['マイナス'],
   decimalWords: ['点'],

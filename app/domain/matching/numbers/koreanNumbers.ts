@@ -26,7 +26,9 @@ function spellInteger(value: number, { after }: TokenContext): string[] {
   if (value === 0) return ['영', '공'];
   if (value === 1 && /^ ?번째/.test(after)) return ['첫'];
   const cardinal = toCardinal(value);
-  const sino = [cardinal, cardinal.replace(/^(?=[만억조])/, '일')];
+  const sino = [cardinal, cardinal.replace(/^(?=[백천만억조])/, '일')];
+  // 1만 is read 만.
+  if (value === 1 && /^[백천만]/.test(after)) sino.push('');
   // June and October drop a consonant: 유월, 시월.
   if (after.startsWith('월') && (value === 6 || value === 10)) sino.push(value === 6 ? '유' : '시');
   if (SINO_COUNTER_PATTERN.test(after)) return sino;
@@ -40,9 +42,14 @@ function spellTime(hour: number, minute: number): string[] {
   return combinePhrases(hours, [`${toCardinal(minute)} 분`, ...(minute === 30 ? ['반'] : [])]);
 }
 
+function spellFraction(numerator: number, denominator: number): string[] {
+  return [`${toCardinal(denominator)}분의 ${toCardinal(numerator)}`];
+}
+
 export const KOREAN_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
+  spellFraction,
   digitNames: ['영일이삼사오육칠팔구', '공일이삼사오육칠팔구'].map((names) => Array.from(names)),
   minusWords: ['마이너스', '영하'],
   decimalWords: ['점'],

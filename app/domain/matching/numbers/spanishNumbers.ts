@@ -32,9 +32,16 @@ export function spellOrdinal(value: number): string[] {
   return [masculine, shortened, toOrdinal(value, { gender: 'feminine' })];
 }
 
+function spellFraction(numerator: number, denominator: number): string[] {
+  const name = ['medio', 'tercio'][denominator - 2] ?? toOrdinal(denominator);
+  if (numerator > 1) return [`${toCardinal(numerator)} ${name}s`];
+  return denominator === 2 ? ['un medio', 'medio', 'media'] : [`un ${name}`];
+}
+
 export const SPANISH_NUMBERS: NumberRules = {
   spellInteger,
   spellTime,
+  spellFraction,
   digitNames: ['cero uno dos tres cuatro cinco seis siete ocho nueve'.split(' ')],
   minusWords: ['menos'],
   decimalWords: ['coma', 'punto', 'con'],
@@ -59,6 +66,6 @@ export const SPANISH_NUMBERS: NumberRules = {
     { after: /^ ?%/, templates: ['# por ciento', '# por cien'] },
     { after: /^\.(?:[oa]|er)\b/, templates: ['#'] },
     { after: /^ ?°/, templates: ['# grados', '# grado'] },
-    { after: /^[-–](?=\d)/, templates: ['# a'] },
+    { after: /^[-–](?=\d)/, templates: ['# a', '# al'] },
   ],
 };

@@ -7,6 +7,8 @@ export const NUMERAL_SOURCE = String.raw`\d+(?:[.,:]\d+)*`;
 /** Either separator can group thousands or start the fraction, as recognisers mix conventions. */
 const NUMBER_PATTERN = /^([1-9]\d{0,2}(?:[.,]\d{3})+|\d+)(?:[.,](\d+))?$/;
 const TIME_PATTERN = /^([01]?\d|2[0-4])[:.]([0-5]\d)$/;
+/** A code, a year or a counting rhyme: 07, 403, 2008, 12345, but not 15 or 200. */
+const DIGIT_SEQUENCE_PATTERN = /^(?:0\d|(?!\d00$)\d{3})/;
 const MAX_INTEGER_LENGTH = 15;
 
 /** Returns the digits of the integer and of the fraction, or null if `text` is not one number. */
@@ -16,7 +18,7 @@ export function parseNumeral(text: string): { integer: string; fraction: string 
 }
 
 /** Reads `digits` one at a time, once with each set of names. */
-export function spellDigits(digitNames: NumberRules['digitNames'], digits: string): string[] {
+function spellDigits(digitNames: NumberRules['digitNames'], digits: string): string[] {
   return digitNames.map((names) => Array.from(digits, (digit) => names[Number(digit)]).join(' '));
 }
 
@@ -27,7 +29,8 @@ export function spellIntegerDigits(
 ): string[] {
   if (digits.length > MAX_INTEGER_LENGTH) return spellDigits(rules.digitNames, digits);
   const phrases = rules.spellInteger(Number(digits), context);
-  return /^0\d/.test(digits) ? [...spellDigits(rules.digitNames, digits), ...phrases] : phrases;
+  const canBeReadByDigit = digits === context.text && DIGIT_SEQUENCE_PATTERN.test(digits);
+  return canBeReadByDigit ? [...phrases, ...spellDigits(rules.digitNames, digits)] : phrases;
 }
 
 function spellDecimal(

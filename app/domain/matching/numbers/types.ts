@@ -4,6 +4,7 @@ import type { ContextRule, TokenContext } from '../rules/types';
 export interface NumberRules {
   spellInteger: (value: number, context: TokenContext) => string[];
   spellTime: (hour: number, minute: number) => string[];
+  spellFraction: (numerator: number, denominator: number) => string[];
   /** The words for the digits 0 to 9, as read one at a time. */
   digitNames: readonly (readonly string[])[];
   minusWords: readonly string[];

@@ -61,7 +61,8 @@ export const CHINESE_RULES: LanguageRules = {
   numbers: CHINESE_NUMBERS,
   getSpellingKey: (word) => word,
   expandWord: ({ text }) => expandAbbreviation(text),
-  contextRules: [],
+  // 他/她 and 他（她） are read as a single tā.
+  contextRules: [{ text: /[他她它]/, after: /^[/(][他她它]/, templates: ['#'] }],
   getSoundsWithoutWord,
   getSoundsInWord,
 };

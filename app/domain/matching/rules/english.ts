@@ -1,4 +1,7 @@
+import { toCardinal, toOrdinal } from 'n2words/en-US';
+
 import { ENGLISH_NUMBERS, spellSuffixedNumeral } from '../numbers/englishNumbers';
+import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
 import { createExpansionTable } from './createExpansionTable';
 import { createTokenWeigher } from './createTokenWeigher';
 import { getAmericanSpelling } from './getAmericanSpelling';
@@ -34,10 +37,12 @@ const expandAbbreviation = createExpansionTable({
   sq: 'square',
   mph: 'miles per hour|miles an hour',
   kph: 'kilometers per hour',
-  ii: 'two|the second',
-  iii: 'three|the third',
-  iv: 'four|the fourth',
-  viii: 'eight|the eighth',
+  km2: 'square kilometers',
+  m2: 'square meters',
+  ghz: 'gigahertz',
+  mhz: 'megahertz',
+  usd: 'dollars|us dollars',
+  approx: 'approximately',
   jan: 'january',
   feb: 'february',
   aug: 'august',
@@ -85,11 +90,23 @@ function expandContraction(text: string): string[] {
   return stem && clitic ? expandClitic(clitic).map((word) => `${stem} ${word}`) : [];
 }
 
-function expandWord({ before, text }: TokenContext): readonly string[] {
+/** A lone I, V or X is more often a word or a letter. */
+function spellRomanNumeral(text: string): string[] {
+  const value = text.length > 1 ? parseRomanNumeral(text) : null;
+  return value ? [toCardinal(value), `the ${toOrdinal(value)}`] : [];
+}
+
+function expandWord({ before, text, after }: TokenContext): readonly string[] {
+  if (text === 'no' && /^\. ?\d/.test(after)) return ['number'];
   const abbreviations = expandAbbreviation(text);
   if (abbreviations.length > 0) return abbreviations;
   const units = /\d ?°?$/.test(before) ? expandUnit(text) : [];
-  return [...units, ...expandContraction(text), ...spellSuffixedNumeral(text)];
+  return [
+    ...units,
+    ...expandContraction(text),
+    ...spellSuffixedNumeral(text),
+    ...spellRomanNumeral(text),
+  ];
 }
 
 export const ENGLISH_RULES: LanguageRules = {
@@ -102,6 +119,7 @@ export const ENGLISH_RULES: LanguageRules = {
   getSpellingKey: (word) => getAmericanSpelling(word.replace(/'(?=s$|clock)/, '')),
   expandWord,
   contextRules: [
+    { text: /^e$/, after: /^\.g\b/, templates: ['for example'] },
     { before: /& ?$/, templates: ['and #'] },
     { after: /^\/h\b/, templates: ['# per hour', '# an hour'] },
   ],

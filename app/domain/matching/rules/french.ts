@@ -23,6 +23,7 @@ const expandAbbreviation = createExpansionTable({
   km: 'kilomètres|kilomètre',
   cm: 'centimètres|centimètre',
   kg: 'kilogrammes|kilogramme|kilos|kilo',
+  ghz: 'gigahertz',
   ml: 'millilitres',
   km2: 'kilomètres carrés',
   m2: 'mètres carrés',
@@ -89,8 +90,10 @@ export const FRENCH_RULES: LanguageRules = {
   expandWord,
   contextRules: [
     { after: /^\/h\b/, templates: ['# heure', '# par heure', "# à l'heure"] },
+    { text: /^j$/, after: /^\.?-c\b/, templates: ['jésus christ'] },
+    { text: /^n$/, after: /^°/, templates: ['numéro'] },
     // The minutes of "22 h 00" are silent.
-    { before: /\d ?$/, after: /^ 00\b/, templates: ['#'] },
+    { text: /h$/, after: /^ 00\b/, templates: ['#'] },
   ],
   getSoundsWithoutWord,
 };

@@ -1,3 +1,4 @@
+import { spellFraction } from '../numbers/spellFraction';
 import { NUMERAL_SOURCE, spellNumeral } from '../numbers/spellNumeral';
 import { spellPrice } from '../numbers/spellPrice';
 import { combinePhrases } from './combinePhrases';
@@ -12,13 +13,13 @@ const DIGIT_PATTERN = /\d/;
 
 function applyContextRules(
   rules: readonly ContextRule[],
-  { before, after }: TokenContext,
+  { before, text, after }: TokenContext,
   phrases: readonly string[],
 ): SpokenForm[] {
   const forms: SpokenForm[] = [];
   for (const rule of rules) {
     const match = (rule.after ?? /^/).exec(after);
-    if (!match || rule.before?.test(before) === false) continue;
+    if (!match || rule.before?.test(before) === false || rule.text?.test(text) === false) continue;
     for (const template of rule.templates) {
       const filledTemplate = template.replace('$1', match[1] ?? '');
       for (const phrase of phrases) {
@@ -52,6 +53,7 @@ function getNumberForms(rules: LanguageRules, context: TokenContext): SpokenForm
     ...phrases.map((words) => ({ words, extraLength: 0 })),
     ...applyContextRules(rules.numbers.symbolRules, context, phrases),
     ...applyContextRules(rules.contextRules, context, phrases),
+    ...spellFraction(rules.numbers, context),
     ...spellPrice(rules.numbers, context),
   ];
 }

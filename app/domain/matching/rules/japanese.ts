@@ -65,7 +65,14 @@ export const JAPANESE_RULES: LanguageRules = {
   getSpellingKey: createSoundKey,
   expandWord,
   // A long loanword is spelled with or without its last ー: コンピューター, コンピュータ.
-  contextRules: [{ before: /[ァ-ー]{3}$/, after: /^ー(?![ァ-ー])/, templates: ['#'] }],
+  contextRules: [
+    {
+      before: /[ァ-ー]{3}$/,
+      text: /[タダラザサヤャバパィ]/,
+      after: /^ー(?![ァ-ー])/,
+      templates: ['#'],
+    },
+  ],
   getSoundsWithoutWord,
   getSoundsInWord,
 };

@@ -27,6 +27,7 @@ const expandAbbreviation = createExpansionTable({
   cm: 'centímetros|centímetro',
   mm: 'milímetros|milímetro',
   kg: 'kilogramos|kilogramo|kilos|kilo',
+  ghz: 'gigahercios',
   ml: 'mililitros',
   mph: 'millas por hora',
   km2: 'kilómetros cuadrados',
@@ -75,5 +76,10 @@ export const SPANISH_RULES: LanguageRules = {
   numbers: SPANISH_NUMBERS,
   getSpellingKey: (word) => word,
   expandWord,
-  contextRules: [{ after: /^\/h\b/, templates: ['# por hora'] }],
+  contextRules: [
+    { after: /^\/h\b/, templates: ['# por hora'] },
+    { text: /^a$/, after: /^\. ?c\b/, templates: ['antes de cristo'] },
+    { text: /^d$/, after: /^\. ?c\b/, templates: ['después de cristo'] },
+    { text: /^n$/, after: /^\.o\b/, templates: ['número'] },
+  ],
 };

@@ -15,11 +15,12 @@ export interface SpokenForm {
 }
 
 /**
- * Adds words where the text before and after a token matches. In a template, `#` is the token, and
+ * Adds words where a token and the text around it match. In a template, `#` is the token, and
  * `$1` is a group of `after`. The spoken form covers the text that `after` matches.
  */
 export interface ContextRule {
   before?: RegExp;
+  text?: RegExp;
   after?: RegExp;
   templates: readonly string[];
 }

@@ -1,52 +1,36 @@
 import { findTokenRanges } from '../../text/findTokenRanges';
 import type { Language } from '../../text/language';
 import { normalizeToken } from '../../text/normalizeToken';
-import type { TokenRange } from '../../text/types';
-import { EMPTY_ALIGNMENT, type Aligner, type Alignment } from '../alignment/createAligner';
+import type { Aligner, Alignment } from '../alignment/createAligner';
 import type { Hypothesis } from '../types';
 import { getCommonPrefixLength } from './getCommonPrefixLength';
+import {
+  createNextSegment,
+  FIRST_SEGMENT,
+  hasIgnoredWords,
+  reviseSegment,
+  scoreSegment,
+  type Segment,
+} from './segment';
 
-const DISCONTINUITY_PENALTY = 0.5;
-
-/** The recogniser's current utterance, and the alignment of the whole session up to its end. */
-interface Segment {
-  /** The transcripts of the earlier segments. */
-  precedingText: string;
-  precedingTokenCount: number;
-  transcript: string;
-  ignoredRanges: readonly TokenRange[];
-  alignment: Alignment;
-}
-
-export interface SegmentTracker {
+interface SegmentTracker {
   addHypothesis: (hypothesis: Hypothesis, isIgnored: boolean) => void;
   endSegment: () => void;
   getAlignment: () => Alignment;
 }
 
-function createNextSegment({ alignment, ignoredRanges }: Segment): Segment {
-  const { text, rawTokenCount } = alignment.transcript;
-  return {
-    precedingText: `${text}\n`,
-    precedingTokenCount: rawTokenCount,
-    transcript: '',
-    ignoredRanges: ignoredRanges.map(({ tokenStart, tokenEnd }) => ({
-      tokenStart,
-      tokenEnd: Math.min(tokenEnd, rawTokenCount),
-    })),
-    alignment,
-  };
+interface TrackerState {
+  segment: Segment;
+  /** The outcome of an ambiguous partial result, which is applied only if it becomes final. */
+  deferredSegment?: Segment;
 }
 
-/** Rates how well the segment's own words follow the passage. */
-function scoreSegment({ alignment, precedingTokenCount }: Segment): number {
-  let score = 0;
-  for (let node = alignment.lastNode; node.previous; node = node.previous) {
-    if ((alignment.transcript.tokens[node.heardStart]?.rawIndex ?? 0) < precedingTokenCount) break;
-    score += node.heardEnd - node.heardStart;
-    if (node.tokenStart !== node.previous.tokenEnd) score -= DISCONTINUITY_PENALTY;
-  }
-  return score;
+function isWordPrefix(prefix: string, text: string, language: Language): boolean {
+  const joinWords = (source: string): string =>
+    findTokenRanges(source, language)
+      .map(({ charStart, charEnd }) => `${normalizeToken(source.slice(charStart, charEnd))} `)
+      .join('');
+  return joinWords(text).startsWith(joinWords(prefix));
 }
 
 /**
@@ -54,79 +38,61 @@ function scoreSegment({ alignment, precedingTokenCount }: Segment): number {
  * the last one or follows it, so in doubt both are aligned and the better alignment is kept.
  */
 export function createSegmentTracker(align: Aligner, language: Language): SegmentTracker {
-  let segment: Segment = {
-    precedingText: '',
-    precedingTokenCount: 0,
-    transcript: '',
-    ignoredRanges: [],
-    alignment: EMPTY_ALIGNMENT,
-  };
+  let state: TrackerState = { segment: FIRST_SEGMENT };
   let lastHypothesis: Hypothesis | null = null;
-  let wasDeferred = false;
-
-  function getWords(text: string): string {
-    return findTokenRanges(text, language)
-      .map(({ charStart, charEnd }) => `${normalizeToken(text.slice(charStart, charEnd))} `)
-      .join('');
-  }
-
-  function reviseSegment(base: Segment, transcript: string, isIgnored: boolean): Segment {
-    const text = base.precedingText + transcript;
-    let { ignoredRanges } = base;
-    if (isIgnored) {
-      const tokenStart = base.alignment.transcript.rawTokenCount;
-      const tokenEnd = align(base.alignment, text, ignoredRanges).transcript.rawTokenCount;
-      if (tokenEnd > tokenStart) ignoredRanges = [...ignoredRanges, { tokenStart, tokenEnd }];
-    }
-    const alignment = align(base.alignment, text, ignoredRanges);
-    return { ...base, transcript, ignoredRanges, alignment };
-  }
 
   /** A final result normally ends its segment, but a cumulative recogniser repeats it. */
-  function followFinalResult(transcript: string, isIgnored: boolean): Segment {
-    const restarted = reviseSegment(createNextSegment(segment), transcript, isIgnored);
-    if (!transcript.startsWith(segment.transcript)) return restarted;
-    const revised = reviseSegment(segment, transcript, isIgnored);
-    return scoreSegment(revised) > scoreSegment(restarted) ? revised : restarted;
+  function followFinalResult(transcript: string, isIgnored: boolean): TrackerState {
+    const { segment } = state;
+    const restarted = reviseSegment(align, createNextSegment(segment), transcript, isIgnored);
+    if (!transcript.startsWith(segment.transcript)) return { segment: restarted };
+    const revised = reviseSegment(align, segment, transcript, isIgnored);
+    return { segment: scoreSegment(revised) > scoreSegment(restarted) ? revised : restarted };
   }
 
-  /** Returns null if only the next hypothesis can tell a revision from a restart. */
-  function followPartialResult(transcript: string, isIgnored: boolean): Segment | null {
-    const previousLength = segment.transcript.length;
-    const isShort = transcript.length * 2 <= previousLength;
-    const isSimilar = getCommonPrefixLength(segment.transcript, transcript) * 2 >= previousLength;
-    const hasIgnoredWords =
-      (segment.ignoredRanges.at(-1)?.tokenEnd ?? 0) > segment.precedingTokenCount;
-    const revised = reviseSegment(segment, transcript, isIgnored);
-    if (!isShort && !wasDeferred && (isSimilar || hasIgnoredWords)) return revised;
+  /** A partial result is normally revised, but iOS can start a new transcript after a pause. */
+  function followPartialResult(transcript: string, isIgnored: boolean): TrackerState {
+    const { segment, deferredSegment } = state;
+    const halfLength = segment.transcript.length / 2;
+    const isMuchShorter = transcript.length <= halfLength;
+    const isSimilar = getCommonPrefixLength(segment.transcript, transcript) >= halfLength;
+    const revised = reviseSegment(align, segment, transcript, isIgnored);
+    // A restart would score the ignored words, so with those only a much shorter text is one.
+    const canBeRestart =
+      isMuchShorter || deferredSegment || !(isSimilar || hasIgnoredWords(segment));
+    if (!canBeRestart) return { segment: revised };
 
-    const restarted = reviseSegment(createNextSegment(segment), transcript, isIgnored);
-    const restartAdvantage = scoreSegment(restarted) - scoreSegment(revised);
-    const isPrefix = getWords(segment.transcript).startsWith(getWords(transcript));
-    if (isShort && isPrefix && !isIgnored && (!wasDeferred || restartAdvantage < 0)) return null;
-    return restartAdvantage > 0 || (restartAdvantage === 0 && isShort) ? restarted : revised;
-  }
-
-  function addHypothesis(hypothesis: Hypothesis, isIgnored: boolean): void {
-    const transcript = hypothesis.transcript.trim();
-    const wasFinal = lastHypothesis?.isFinal ?? false;
-    const isRepeated =
-      transcript === lastHypothesis?.transcript && (hypothesis.isFinal || !wasFinal);
-    if (transcript === '' || isRepeated) {
-      if (lastHypothesis && hypothesis.isFinal) lastHypothesis.isFinal = true;
-      return;
+    const restarted = reviseSegment(align, createNextSegment(segment), transcript, isIgnored);
+    const advantage = scoreSegment(restarted) - scoreSegment(revised);
+    const isRestart = advantage > 0 || (advantage === 0 && isMuchShorter);
+    // The first words of the old transcript fit both explanations, until a second result agrees.
+    if (isMuchShorter && !isIgnored && isWordPrefix(transcript, segment.transcript, language)) {
+      if (!isRestart) return { segment, deferredSegment: segment };
+      if (!deferredSegment) return { segment, deferredSegment: restarted };
     }
-    const next = (wasFinal ? followFinalResult : followPartialResult)(transcript, isIgnored);
-    segment = next ?? segment;
-    wasDeferred = next === null;
-    lastHypothesis = { transcript, isFinal: hypothesis.isFinal };
+    return { segment: isRestart ? restarted : revised };
+  }
+
+  function addHypothesis(
+    { transcript: rawTranscript, isFinal }: Hypothesis,
+    isIgnored: boolean,
+  ): void {
+    const transcript = rawTranscript.trim();
+    const wasFinal = lastHypothesis?.isFinal ?? false;
+    const isRepeated = transcript === lastHypothesis?.transcript && (isFinal || !wasFinal);
+    if (transcript !== '' && !isRepeated) {
+      state = (wasFinal ? followFinalResult : followPartialResult)(transcript, isIgnored);
+      lastHypothesis = { transcript, isFinal };
+    } else if (lastHypothesis && isFinal && !wasFinal) {
+      state = { segment: state.deferredSegment ?? state.segment };
+      lastHypothesis = { transcript: lastHypothesis.transcript, isFinal };
+    }
   }
 
   function endSegment(): void {
-    segment = createNextSegment(segment);
+    state = { segment: createNextSegment(state.segment) };
     lastHypothesis = null;
-    wasDeferred = false;
   }
 
-  return { addHypothesis, endSegment, getAlignment: () => segment.alignment };
+  return { addHypothesis, endSegment, getAlignment: () => state.segment.alignment };
 }

@@ -100,3 +100,15 @@ export async function deletePassageRows(transaction: SqlExecutor, id: string): P
   ]);
   await transaction.runStatement('DELETE FROM passages WHERE id = ?', [id]);
 }
+
+/** Returns the paths of a passage's images and of its sessions' recordings. */
+export async function listPassagePaths(executor: SqlExecutor, id: string): Promise<string[]> {
+  const rows = await executor.queryRows(
+    z.object({ path: z.string() }),
+    `SELECT value ->> 'path' AS path FROM passages, json_each(images) WHERE passages.id = ?
+     UNION ALL
+     SELECT value FROM sessions, json_each(recordingPaths) WHERE passageId = ?`,
+    [id, id],
+  );
+  return rows.map((row) => row.path);
+}

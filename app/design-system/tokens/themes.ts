@@ -106,9 +106,9 @@ export const FIXED_COLORS = {
   shadow: palette.translucentShadow,
   switchThumb: palette.white,
   streak: palette.orange400,
+  photoIcon: palette.white,
   photoOutline: palette.translucentBlue,
   photoSelection: palette.blue600,
   photoCorrect: palette.translucentGreen,
-  photoCorrectUnderline: palette.green700,
   photoSpoken: palette.translucentAmber,
 } as const;

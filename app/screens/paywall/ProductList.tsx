@@ -1,0 +1,86 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BILLING_MESSAGES } from '../../components/billingMessages';
+import {
+  Card,
+  Column,
+  ListRow,
+  LoadingIndicator,
+  NoticeBanner,
+  RadioMark,
+  Tag,
+  useColors,
+} from '../../design-system';
+import type { Product } from '../../services/billing/Billing';
+import { getBillingFailure } from '../../stores/premiumStore';
+
+const PERIOD_LABELS = {
+  yearly: { title: 'Yearly', unit: 'a year' },
+  monthly: { title: 'Monthly', unit: 'a month' },
+};
+
+interface ProductListProps {
+  query: UseQueryResult<Product[]>;
+  selectedProduct: Product | undefined;
+  onSelect: (product: Product) => void;
+}
+
+/** Rounds down, so that the saving is never overstated. */
+function getSavingPercentage(yearly: Product | undefined, monthly: Product | undefined): number {
+  return yearly && monthly ? Math.floor((1 - yearly.price / (monthly.price * 12)) * 100) : 0;
+}
+
+export function ProductList({ query, selectedProduct, onSelect }: ProductListProps): ReactElement {
+  const colors = useColors();
+  if (query.isFetching) return <LoadingIndicator />;
+  if (!query.data?.length) {
+    const isOffline = getBillingFailure(query.error) === 'offline';
+    return (
+      <NoticeBanner
+        tone="error"
+        icon={isOffline ? 'cloud-offline' : 'storefront'}
+        message={isOffline ? BILLING_MESSAGES.offline : BILLING_MESSAGES.unavailable}
+        action={{ label: 'Retry', onPress: () => void query.refetch() }}
+      />
+    );
+  }
+
+  const yearly = query.data.find(({ period }) => period === 'yearly');
+  const monthly = query.data.find(({ period }) => period === 'monthly');
+  const saving = getSavingPercentage(yearly, monthly);
+  return (
+    <Column gap="md" role="radiogroup" aria-label="Plan">
+      {[yearly, monthly].map((product) => {
+        if (!product) return null;
+        const isSelected = product === selectedProduct;
+        const { title, unit } = PERIOD_LABELS[product.period];
+        return (
+          <Card
+            key={product.id}
+            style={[styles.card, { borderColor: isSelected ? colors.accentText : colors.card }]}
+          >
+            <ListRow
+              role="radio"
+              aria-checked={isSelected}
+              title={title}
+              subtitle={`${product.formattedPrice} ${unit}`}
+              trailing={
+                <>
+                  {product === yearly && saving > 0 && (
+                    <Tag label={`Save ${saving}%`} variant="correct" />
+                  )}
+                  <RadioMark isSelected={isSelected} />
+                </>
+              }
+              onPress={() => onSelect(product)}
+            />
+          </Card>
+        );
+      })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: 0, borderWidth: 2 } });

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { ACCENT_NAMES, formatTokenCount, LANGUAGE_NAMES } from '../../components/labels';
+import { CircleButton, ProgressHeader } from '../../design-system';
+import { WEEKLY_SESSION_LIMIT } from '../../domain/premium/allowance';
+import type { Language } from '../../domain/text/language';
+import { useAppNavigation } from '../../navigators/routes';
+import type { Practice } from '../../stores/practice/createPractice';
+import { getCurrentToken, isInSession } from '../../stores/practice/practiceState';
+import { useRemainingSessions } from '../../stores/queries/progressQueries';
+import { useSettings } from '../../stores/settingsStore';
+import type { PracticeView } from './usePracticeView';
+
+interface PracticeHeaderProps {
+  title: string;
+  practice: Practice;
+  view: PracticeView;
+  onOpenAids: () => void;
+}
+
+function useRestingSubtitle(language: Language): string {
+  const { accent } = useSettings().settings;
+  const remainingSessions = useRemainingSessions();
+  return [
+    LANGUAGE_NAMES[language],
+    language === 'en' && ACCENT_NAMES[accent],
+    remainingSessions !== null && `${remainingSessions} of ${WEEKLY_SESSION_LIMIT} left this week`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function PracticeHeader({
+  title,
+  practice,
+  view,
+  onOpenAids,
+}: PracticeHeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { store, tokenizedText } = practice;
+  const { tokenStart, tokenEnd } = view.target;
+  const phase = useStore(store, (state) => state.phase);
+  const isReading = isInSession(phase);
+  const completedCount = useStore(store, (state) =>
+    isReading
+      ? state.correctCount
+      : (getCurrentToken(state, tokenizedText)?.index ?? tokenStart) - tokenStart,
+  );
+  const restingSubtitle = useRestingSubtitle(tokenizedText.language);
+  const readingSubtitle =
+    phase.kind === 'starting'
+      ? 'Getting ready…'
+      : `Listening · ${completedCount} of ${formatTokenCount(tokenEnd - tokenStart, tokenizedText.language)}`;
+
+  return (
+    <ProgressHeader
+      title={title}
+      subtitle={isReading ? readingSubtitle : restingSubtitle}
+      progress={Math.max(0, completedCount) / (tokenEnd - tokenStart)}
+      onBack={() => navigation.goBack()}
+    >
+      {view.imageStatus === 'available' && (
+        <CircleButton
+          label={view.kind === 'photo' ? 'Show the text' : 'Show the picture'}
+          icon={view.kind === 'photo' ? 'reader' : 'image'}
+          isDisabled={isReading}
+          onPress={view.switchView}
+        />
+      )}
+      {view.kind === 'text' && <CircleButton label="Reading aids" text="Aa" onPress={onOpenAids} />}
+    </ProgressHeader>
+  );
+}

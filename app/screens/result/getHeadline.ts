@@ -1,0 +1,26 @@
+export interface HeadlineFacts {
+  accuracy: number;
+  /** The best earlier accuracy on the same text, if it has been read before. */
+  bestAccuracy: number | null;
+  missedCount: number;
+  unreachedCount: number;
+}
+
+export function isBestScore({
+  accuracy,
+  bestAccuracy,
+}: Pick<HeadlineFacts, 'accuracy' | 'bestAccuracy'>): boolean {
+  return bestAccuracy !== null && accuracy > bestAccuracy;
+}
+
+/** Returns a sentence that is both encouraging and true of the score. */
+export function getHeadline(facts: HeadlineFacts): string {
+  const { accuracy, missedCount, unreachedCount } = facts;
+  if (isBestScore(facts)) return 'Your best yet!';
+  if (accuracy === 100) return 'Every word right!';
+  if (accuracy >= 90) return 'Nearly every word!';
+  if (missedCount === 0 && unreachedCount > 0) return 'No slips so far!';
+  if (accuracy >= 70) return 'Most words right!';
+  if (accuracy > 50) return 'More than half. Keep going!';
+  return 'You have made a start!';
+}

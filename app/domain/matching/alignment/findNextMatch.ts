@@ -9,6 +9,7 @@ export const LOOKBEHIND = LOOKAHEAD + 1;
 const MAX_MISS_COUNT = 3;
 /** The expected word alone is enough for this long, because a reader retries a hard word. */
 const MAX_RETRY_COUNT = 6;
+/** A jump needs one match fewer up to `NEAR_DISTANCE` tokens, and one more beyond `FAR_DISTANCE`. */
 const NEAR_DISTANCE = 8;
 const FAR_DISTANCE = 40;
 const MAX_RUN_WEIGHT = 6;

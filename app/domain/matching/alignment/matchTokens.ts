@@ -36,25 +36,27 @@ function findEqualEnds(
   return ends;
 }
 
+function isSpelledAlike(
+  { passage, heard }: TextPair,
+  tokenIndex: number,
+  heardIndex: number,
+): boolean {
+  return passage.tokens[tokenIndex]?.normalized === heard.tokens[heardIndex]?.normalized;
+}
+
 /**
  * Returns the match that starts at `tokenStart` and `heardStart`, if any. Of several, it returns
  * the longest, so that "6:00" covers both words of "six o'clock".
  */
-export function matchTokens(
-  { passage, heard }: TextPair,
-  tokenStart: number,
-  heardStart: number,
-): Match | null {
+export function matchTokens(texts: TextPair, tokenStart: number, heardStart: number): Match | null {
+  const { passage, heard } = texts;
   if (!passage.tokens[tokenStart] || !heard.tokens[heardStart]) return null;
-  const isSpelledAlike = (offset: number): boolean =>
-    passage.tokens[tokenStart + offset]?.normalized ===
-    heard.tokens[heardStart + offset]?.normalized;
 
-  let longest = isSpelledAlike(0)
+  let longest = isSpelledAlike(texts, tokenStart, heardStart)
     ? { tokenStart, tokenEnd: tokenStart + 1, heardStart, heardEnd: heardStart + 1 }
     : null;
   // If the next tokens differ, a longer match may cover them too: 子供 and 子ども.
-  if (longest && isSpelledAlike(1)) return longest;
+  if (longest && isSpelledAlike(texts, tokenStart + 1, heardStart + 1)) return longest;
 
   const heardCursor = { source: heard, index: heardStart };
   for (const key of passage.getKeys(tokenStart)) {

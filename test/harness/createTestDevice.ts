@@ -1,0 +1,33 @@
+import { createStandIns } from '../../dev/stand-ins/createStandIns';
+import { FakeFileStorage } from '../../dev/stand-ins/FakeFileStorage';
+import { openSqlJsConnection } from '../../dev/stand-ins/openSqlJsConnection';
+import { createNodeDictionary } from '../../scripts/dictionary/createNodeDictionary';
+
+/** Wednesday 13 January 2027, 16:00 local time. */
+export const START_DATE = new Date(2027, 0, 13, 16);
+
+const dictionary = createNodeDictionary();
+
+function createKeyValueStorage() {
+  const values = new Map();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+/** Returns the services of a new device. Its data survives a restart of the app. */
+export async function createTestDevice({ databaseFile } = {}) {
+  const clock = { getNow: () => new Date() };
+  const connection = await openSqlJsConnection(databaseFile);
+  return {
+    ...createStandIns(clock, new FakeFileStorage(), 'sample-page.jpg'),
+    clock,
+    connection,
+    dictionary: { ...dictionary },
+    keyValueStorage: createKeyValueStorage(),
+    openConnection: async () => connection,
+  };
+}

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import { findPassage, listPassages } from '../../app/database/passageRepository';
+import { toLocalDate } from '../../app/domain/progress/localDate';
+import { tokenizeText } from '../../app/domain/text/tokenizeText';
+import { createAppContext } from '../../app/stores/createAppContext';
+import { savePassages } from '../../app/stores/passages/savePassages';
+import { completeSession } from '../../app/stores/sessions/completeSession';
+
+export const DEFAULT_TEXT = 'The cat sat on the mat. The dog ran home.';
+
+/** Stores a pasted passage through the app's own code, and returns it. */
+export async function addPassage(
+  device,
+  { title = 'Cat story', text = DEFAULT_TEXT, language = 'en' } = {},
+) {
+  const context = await createAppContext(device);
+  await savePassages(context, {
+    title,
+    language,
+    source: 'paste',
+    content: { text, wordBoxes: [] },
+    images: [],
+  });
+  const [{ id }] = await listPassages(context.database);
+  return findPassage(context.database, id);
+}
+
+/** Stores a whole reading of `passage` in which only `missedTokenIndexes` are wrong. */
+export async function addSession(device, passage, options = {}) {
+  const {
+    endDate = device.clock.getNow(),
+    durationSec = 20,
+    missedTokenIndexes = [],
+    hasRecording = false,
+  } = options;
+  const context = await createAppContext(device);
+  const tokenizedText = tokenizeText(passage.text, passage.language);
+  const correctTokens = tokenizedText.tokens.filter(
+    ({ index }) => !missedTokenIndexes.includes(index),
+  );
+  await completeSession(context, {
+    checkpoint: {
+      id: randomUUID(),
+      passageId: passage.id,
+      title: passage.title,
+      language: passage.language,
+      accent: null,
+      sentenceIndex: null,
+      tokenStart: 0,
+      tokenEnd: tokenizedText.tokens.length,
+      startedAt: endDate.getTime() - durationSec * 1000,
+      endedAt: endDate.getTime(),
+      localDate: toLocalDate(endDate),
+      durationSec,
+      matchTimes: new Map(correctTokens.map(({ index }) => [index, index * 400])),
+    },
+    passage: tokenizedText,
+    getHeardText: () => null,
+    recordingUris: hasRecording ? [device.fileStorage.addTemporaryFile('recording.wav')] : [],
+  });
+}
+
+export function grantPremium(device) {
+  device.billing.entitlement = { isPremium: true, expiresAt: null };
+}
+
+export function countRows(device, table) {
+  return device.connection.sqlite.exec(`SELECT count(*) FROM ${table}`)[0].values[0][0];
+}

@@ -39,6 +39,12 @@ export interface WordLookup {
   entries: readonly DictionaryEntry[];
 }
 
+/** The text around a word, and the word's offset in it. */
+export interface WordContext {
+  text: string;
+  charStart: number;
+}
+
 /** Pinyin or furigana, and the characters that it is printed above. */
 export interface RubyAnnotation extends CharRange {
   text: string;

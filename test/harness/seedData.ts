@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { findPassage, listPassages } from '../../app/database/passageRepository';
+import { getLibraryItems } from '../../app/domain/library/library';
 import { toLocalDate } from '../../app/domain/progress/localDate';
 import { tokenizeText } from '../../app/domain/text/tokenizeText';
 import { createAppContext } from '../../app/stores/createAppContext';
+import { ensureLibraryPassage } from '../../app/stores/passages/ensureLibraryPassage';
 import { savePassages } from '../../app/stores/passages/savePassages';
 import { completeSession } from '../../app/stores/sessions/completeSession';
 
@@ -26,12 +28,20 @@ export async function addPassage(
   return findPassage(context.database, id);
 }
 
+/** Stores the passage of a library item, as its first opening does, and returns it. */
+export async function addLibraryPassage(device, libraryItemId, language = 'en') {
+  const context = await createAppContext(device);
+  const item = getLibraryItems(language).find(({ id }) => id === libraryItemId);
+  return findPassage(context.database, await ensureLibraryPassage(context, item));
+}
+
 /** Stores a whole reading of `passage` in which only `missedTokenIndexes` are wrong. */
 export async function addSession(device, passage, options = {}) {
   const {
     endDate = device.clock.getNow(),
     durationSec = 20,
     missedTokenIndexes = [],
+    heardTexts = {},
     hasRecording = false,
   } = options;
   const context = await createAppContext(device);
@@ -56,9 +66,14 @@ export async function addSession(device, passage, options = {}) {
       matchTimes: new Map(correctTokens.map(({ index }) => [index, index * 400])),
     },
     passage: tokenizedText,
-    getHeardText: () => null,
+    getHeardText: (tokenIndex) => heardTexts[tokenIndex] ?? null,
     recordingUris: hasRecording ? [device.fileStorage.addTemporaryFile('recording.wav')] : [],
   });
+}
+
+/** Stores `sessionCount` sessions of `passage`, with the same `options` as `addSession`. */
+export async function addSessions(device, passage, sessionCount, options = {}) {
+  for (let index = 0; index < sessionCount; index += 1) await addSession(device, passage, options);
 }
 
 export function grantPremium(device) {
@@ -67,4 +82,8 @@ export function grantPremium(device) {
 
 export function countRows(device, table) {
   return device.connection.sqlite.exec(`SELECT count(*) FROM ${table}`)[0].values[0][0];
+}
+
+export function selectRows(device, query) {
+  return device.connection.getAllAsync(query, []);
 }

@@ -1,6 +1,6 @@
 import type { Accent } from '../text/language';
 import type { ShardedTable } from './shardedTable';
-import type { PronunciationTable, WordLookup } from './types';
+import type { PronunciationTable, RubyAnnotation, WordLookup } from './types';
 
 export interface AssetReader {
   /** Reads and parses a whole asset, without caching it. */
@@ -9,9 +9,15 @@ export interface AssetReader {
   readRecord: <Value>(table: ShardedTable<Value>, key: string) => Promise<Value | undefined>;
 }
 
+export interface LookupOptions {
+  accent: Accent;
+  /** The pinyin or furigana of the word in its context, by offset in the word. May be empty. */
+  annotations: readonly RubyAnnotation[];
+}
+
 /** The run-time half of one language. Its assets come from the builder in scripts/dictionary. */
 export interface LanguageDictionary {
   /** `word` is in NFC, with straight apostrophes and hyphens. */
-  lookUpWord: (word: string, assets: AssetReader, accent: Accent) => Promise<WordLookup>;
+  lookUpWord: (word: string, assets: AssetReader, options: LookupOptions) => Promise<WordLookup>;
   loadPronunciations: (assets: AssetReader) => Promise<PronunciationTable>;
 }

@@ -1,20 +1,11 @@
 import { findTokenRanges } from '../text/findTokenRanges';
 import { isCharacterLanguage, type Language } from '../text/language';
 import type { CharRange } from '../text/types';
+import { findContextRange, SENTENCE_BOUNDARY_PATTERN } from './findContextRange';
 import type { PronunciationTable } from './types';
 
-const SENTENCE_BOUNDARY_PATTERN = /[\n。！？]/;
 const WHITESPACE_PATTERN = /\s/;
 const HYPHEN_PATTERN = /^[-\u2010\u2011]$/;
-
-/** Returns the longest range around `charIndex` without a match of `boundaryPattern`. */
-function findContextRange(text: string, charIndex: number, boundaryPattern: RegExp): CharRange {
-  let charStart = charIndex;
-  let charEnd = charIndex;
-  while (charStart > 0 && !boundaryPattern.test(text.charAt(charStart - 1))) charStart -= 1;
-  while (charEnd < text.length && !boundaryPattern.test(text.charAt(charEnd))) charEnd += 1;
-  return { charStart, charEnd };
-}
 
 /** Returns the token ranges of `text`, with the parts of each hyphenated compound merged. */
 function findCompoundRanges(text: string, language: Language): CharRange[] {

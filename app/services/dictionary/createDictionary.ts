@@ -1,8 +1,10 @@
+import { findWordAnnotations } from '../../domain/dictionary/findWordAnnotations';
 import type { AssetReader } from '../../domain/dictionary/LanguageDictionary';
 import { LANGUAGE_DICTIONARIES } from '../../domain/dictionary/languageDictionaries';
 import { normalizeSpelling } from '../../domain/dictionary/normalizeSpelling';
 import { findShardName, type ShardedTable } from '../../domain/dictionary/shardedTable';
 import type { PronunciationTable } from '../../domain/dictionary/types';
+import { isCharacterLanguage } from '../../domain/text/language';
 import { createPromiseCache } from './createPromiseCache';
 import type { Dictionary } from './Dictionary';
 
@@ -37,10 +39,17 @@ export function createDictionary(readAsset: ReadAsset): Dictionary {
   const assets = createAssetReader(readAsset);
   const getTable = createPromiseCache<PronunciationTable>(MAX_CACHED_PRONUNCIATION_TABLES);
 
-  return {
-    lookUpWord: (word, language, accent) =>
-      LANGUAGE_DICTIONARIES[language].lookUpWord(normalizeSpelling(word), assets, accent),
-    loadPronunciations: (language) =>
-      getTable(language, () => LANGUAGE_DICTIONARIES[language].loadPronunciations(assets)),
+  const loadPronunciations: Dictionary['loadPronunciations'] = (language) =>
+    getTable(language, () => LANGUAGE_DICTIONARIES[language].loadPronunciations(assets));
+
+  const lookUpWord: Dictionary['lookUpWord'] = async (printedWord, language, accent, context) => {
+    const word = normalizeSpelling(printedWord);
+    const annotations =
+      context && isCharacterLanguage(language)
+        ? findWordAnnotations(word, context, await loadPronunciations(language))
+        : [];
+    return LANGUAGE_DICTIONARIES[language].lookUpWord(word, assets, { accent, annotations });
   };
+
+  return { lookUpWord, loadPronunciations };
 }

@@ -1,4 +1,5 @@
-import type { AssetReader, LanguageDictionary } from '../LanguageDictionary';
+import type { AssetReader, LanguageDictionary, LookupOptions } from '../LanguageDictionary';
+import { moveToFront } from '../moveToFront';
 import type { DictionaryEntry, WordLookup } from '../types';
 import { applyToneSandhi } from './applyToneSandhi';
 import {
@@ -9,7 +10,7 @@ import {
 } from './chineseAssets';
 import { convertPinyinToIpa } from './convertPinyinToIpa';
 import { createChinesePronunciations } from './createChinesePronunciations';
-import { formatPinyin } from './formatPinyin';
+import { formatPinyin, parsePinyin } from './pinyin';
 
 function formatReading(syllables: readonly string[]): string {
   return syllables.map(formatPinyin).join(' ');
@@ -21,23 +22,47 @@ function createEntry(key: string, storedEntry: StoredChineseEntry): DictionaryEn
   return { headword, reading, partOfSpeech, definitions };
 }
 
-async function lookUpWord(word: string, assets: AssetReader, key = word): Promise<WordLookup> {
-  const record = await assets.readRecord(CHINESE_ENTRIES, key);
-  if (typeof record === 'string') return lookUpWord(word, assets, record);
-  if (!record?.[0]) return { ipa: null, reading: null, entries: [] };
-
-  const syllables = record[0][0]
+function getPrintedSyllables(word: string, [spacedSyllables]: StoredChineseEntry): string[] {
+  return spacedSyllables
     .split(' ')
     .map((syllable, index, all) => applyToneSandhi(word, index, syllable, all[index + 1]));
+}
+
+/** Follows a Traditional spelling to the Simplified key that holds its entries. */
+async function readStoredEntries(
+  key: string,
+  assets: AssetReader,
+): Promise<{ key: string; storedEntries: StoredChineseEntry[] }> {
+  const record = (await assets.readRecord(CHINESE_ENTRIES, key)) ?? [];
+  return typeof record === 'string'
+    ? readStoredEntries(record, assets)
+    : { key, storedEntries: record };
+}
+
+async function lookUpWord(
+  word: string,
+  assets: AssetReader,
+  { annotations }: LookupOptions,
+): Promise<WordLookup> {
+  const { key, storedEntries } = await readStoredEntries(word, assets);
+  const [likeliestEntry] = storedEntries;
+  const syllables =
+    annotations.length === 0 && likeliestEntry
+      ? getPrintedSyllables(word, likeliestEntry)
+      : annotations.map(({ text }) => parsePinyin(text));
+  if (syllables.length === 0) return { ipa: null, reading: null, entries: [] };
+
+  const hasReading = (entry: StoredChineseEntry): boolean =>
+    getPrintedSyllables(word, entry).join() === syllables.join();
   return {
     ipa: convertPinyinToIpa(syllables),
     reading: formatReading(syllables),
-    entries: record.map((storedEntry) => createEntry(key, storedEntry)),
+    entries: moveToFront(storedEntries, hasReading).map((entry) => createEntry(key, entry)),
   };
 }
 
 export const chineseDictionary: LanguageDictionary = {
-  lookUpWord: (word, assets) => lookUpWord(word, assets),
+  lookUpWord,
   loadPronunciations: async (assets) =>
     createChinesePronunciations(await assets.readJson<ChineseLexiconAsset>(CHINESE_LEXICON_ASSET)),
 };

@@ -10,7 +10,7 @@ import { segmentText } from '../segmentation/segmentText';
 import type { PronunciationTable, RubyAnnotation, WordSegment } from '../types';
 import { applyToneSandhi } from './applyToneSandhi';
 import { CHINESE_CONTEXTS, FIRST_SYLLABLE_CODE, type ChineseLexiconAsset } from './chineseAssets';
-import { formatPinyin } from './formatPinyin';
+import { formatPinyin } from './pinyin';
 
 const BOUNDARY_CONTEXT_ID = CHINESE_CONTEXTS.indexOf('boundary');
 const NUMBER_CONTEXT_ID = CHINESE_CONTEXTS.indexOf('number');

@@ -45,7 +45,7 @@ function findSoundKeys(key: string, sounds: PackedMap): string[] {
 
 /** Accents are optional in English (café, naïve), so keys have none. */
 export const englishDictionary: LanguageDictionary = {
-  lookUpWord: (word, assets, accent) =>
+  lookUpWord: (word, assets, { accent }) =>
     lookUpCompound(word, (key) => lookUpForm(normalizeToken(key), assets, accent)),
   async loadPronunciations(assets) {
     const sounds = await assets.readJson<PackedMap>(ENGLISH_SOUNDS_ASSET);

@@ -1,9 +1,11 @@
-import type { AssetReader } from '../LanguageDictionary';
+import type { AssetReader, LookupOptions } from '../LanguageDictionary';
+import { moveToFront } from '../moveToFront';
 import type { DictionaryEntry, WordLookup } from '../types';
 import { convertKanaToIpa } from './convertKanaToIpa';
 import { findJapaneseEntries, type JapaneseMatch } from './findJapaneseEntries';
+import { spellInKana } from './furigana';
 import { convertToHiragana, isKanaText } from './kana';
-import { findLeadingNumber, readCountedNumber, readNumber } from './numberReadings';
+import { lookUpQuantity } from './lookUpQuantity';
 
 const MAX_ENTRY_COUNT = 5;
 /** A match that ranks this far below the best one is a coincidence of spelling. */
@@ -36,28 +38,6 @@ function selectEntries(matches: readonly JapaneseMatch[], best: JapaneseMatch): 
     .slice(0, MAX_ENTRY_COUNT);
 }
 
-function createLookup(reading: string, entries: readonly DictionaryEntry[]): WordLookup {
-  return { ipa: convertKanaToIpa(reading), reading, entries };
-}
-
-/** Looks up an unlisted quantity such as 三十五 or 六匹 by its numerals and its counter. */
-async function lookUpQuantity(word: string, assets: AssetReader): Promise<WordLookup | null> {
-  const number = findLeadingNumber(word);
-  if (number === '') return null;
-  const counter = word.slice(number.length);
-  const numeralMatches = await Promise.all(
-    [...new Set(number)].map((numeral) => findJapaneseEntries(numeral, assets)),
-  );
-  const numeralEntries = numeralMatches.flatMap((matches) => matches[0]?.entry ?? []);
-  if (counter === '') return createLookup(readNumber(number), numeralEntries);
-
-  const matches = await findJapaneseEntries(counter, assets);
-  const match = matches.find(({ entry }) => entry.partOfSpeech === 'counter') ?? matches[0];
-  if (!match) return null;
-  const reading = readCountedNumber(number, counter, match.printedReading).join('');
-  return createLookup(reading, [match.entry, ...numeralEntries]);
-}
-
 /** Books print animals and emphasised words in katakana (ネコ), and drawls in small kana (ねぇ). */
 async function findRespeltEntries(word: string, assets: AssetReader): Promise<JapaneseMatch[]> {
   const hiragana = convertToHiragana(word.replace(/[ぁぃぅぇぉ]+$/, ''));
@@ -67,21 +47,41 @@ async function findRespeltEntries(word: string, assets: AssetReader): Promise<Ja
   return matches.filter(({ entry }) => convertToHiragana(entry.reading ?? '') === hiragana);
 }
 
+/** If no match has `reading`, a preceding number has changed a counter's sound: ぼん in 3本. */
+function sortByReading(matches: readonly JapaneseMatch[], reading: string): JapaneseMatch[] {
+  const hasReading = ({ printedReading }: JapaneseMatch): boolean =>
+    convertToHiragana(printedReading) === convertToHiragana(reading);
+  if (matches.some(hasReading)) return moveToFront(matches, hasReading);
+  return moveToFront(matches, ({ entry }) => entry.partOfSpeech === 'counter');
+}
+
 export async function lookUpJapaneseWord(
-  printed: string,
+  printedWord: string,
   assets: AssetReader,
+  { annotations }: LookupOptions,
 ): Promise<WordLookup> {
-  const word = printed.normalize('NFKC');
+  const word = printedWord.normalize('NFKC');
+  const kana = spellInKana(
+    printedWord,
+    { charStart: 0, charEnd: printedWord.length },
+    annotations,
+  ).normalize('NFKC');
+  const knownReading = isKanaText(kana) ? kana : null;
+
   let matches = await findJapaneseEntries(word, assets);
   if (matches.length === 0) matches = await findRespeltEntries(word, assets);
+  const contextReading = annotations.length > 0 ? knownReading : null;
+  if (contextReading) matches = sortByReading(matches, contextReading);
   const [bestMatch] = matches;
   if (bestMatch) {
+    const printedReading = contextReading ?? bestMatch.printedReading;
     return {
-      ipa: convertKanaToIpa(getSpokenKana(bestMatch)),
-      reading: isKanaText(word) ? word : bestMatch.printedReading,
+      ipa: convertKanaToIpa(getSpokenKana({ ...bestMatch, printedReading })),
+      reading: knownReading ?? printedReading,
       entries: selectEntries(matches, bestMatch),
     };
   }
-  if (isKanaText(word)) return createLookup(word, []);
-  return (await lookUpQuantity(word, assets)) ?? { ipa: null, reading: null, entries: [] };
+  const quantity = await lookUpQuantity(word, assets);
+  const reading = knownReading ?? quantity?.reading ?? null;
+  return { ipa: reading && convertKanaToIpa(reading), reading, entries: quantity?.entries ?? [] };
 }

@@ -11,3 +11,10 @@ export function formatPinyin(syllable: string): string {
     .replace(MARKED_LETTER_PATTERN, `$&${toneMark}`)
     .normalize('NFC');
 }
+
+/** The inverse of `formatPinyin`: lǜ becomes lv4, and de becomes de5. */
+export function parsePinyin(pinyin: string): string {
+  const letters = pinyin.normalize('NFD').replace('u\u0308', 'v');
+  const tone = Object.entries(TONE_MARKS).find(([, mark]) => letters.includes(mark))?.[0] ?? '5';
+  return letters.replace(/[^a-z]/g, '') + tone;
+}

@@ -1,0 +1,38 @@
+import { createNodeDictionary } from '../../../../scripts/dictionary/createNodeDictionary';
+
+const dictionary = createNodeDictionary();
+
+function lookUpInContext(language, text, word) {
+  return dictionary.lookUpWord(word, language, 'uk', { text, charStart: text.indexOf(word) });
+}
+
+test.each([
+  ['zh', '天黑了。我得走了。', '得', 'děi', 'tei˨˩˦', 'děi'],
+  ['zh', '小树长得快', '得', 'de', 'tə', 'de'],
+  ['zh', '小树长得快', '长', 'zhǎng', 'ʈʂaŋ˨˩˦', 'zhǎng'],
+  ['zh', '這條路很長', '長', 'cháng', 'ʈʂʰaŋ˧˥', 'cháng'],
+  ['zh', '我不饿', '不', 'bú', 'pu˧˥', 'bù'],
+  ['zh', '树叶绿了', '绿', 'lǜ', 'ly˥˩', 'lǜ'],
+  ['ja', '学校へ行った。', '行った', 'いった', 'itta', 'いく'],
+  ['ja', '実験を行った。', '行った', 'おこなった', 'okonatta', 'おこなう'],
+  ['ja', '4月になった。', '月', 'がつ', 'ɡatsɯ', 'がつ'],
+  ['ja', '月が出た。', '月', 'つき', 'tsɯki', 'つき'],
+])('%s: in "%s", %s is read %s', async (language, text, word, reading, ipa, headwordReading) => {
+  const lookup = await lookUpInContext(language, text, word);
+
+  expect(lookup).toMatchObject({ reading, ipa });
+  expect(lookup.entries[0].reading).toBe(headwordReading);
+});
+
+test('a counter has the sound that its number gives it, and the counter entry first', async () => {
+  const { reading, entries } = await lookUpInContext('ja', '鉛筆が3本ある。', '本');
+
+  expect(reading).toBe('ぼん');
+  expect(entries[0].partOfSpeech).toBe('counter');
+});
+
+test('a context that does not contain the word at its offset is ignored', async () => {
+  const lookup = await dictionary.lookUpWord('长', 'zh', 'uk', { text: '你好', charStart: 0 });
+
+  expect(lookup).toEqual(await dictionary.lookUpWord('长', 'zh', 'uk'));
+});

@@ -9,6 +9,7 @@ import {
   appendPages,
   clearPages,
   type ImportFailure,
+  type ImportPhase,
   type ImportSource,
   type ImportState,
   type ScannedPage,
@@ -107,9 +108,11 @@ export function createScanActions(
     store.setState({ phase: { kind: 'choosingPages', document: result.document } });
   }
 
-  async function pickImage(signal: AbortSignal): Promise<void> {
+  async function pickImage(previousPhase: ImportPhase, signal: AbortSignal): Promise<void> {
     const result = await imageSource.pickImage(source === 'camera' ? 'camera' : 'photo');
     if (signal.aborted) return;
+    if (result.kind === 'cancelled' && previousPhase.kind === 'cropping')
+      return store.setState({ phase: previousPhase });
     if (result.kind === 'cancelled') return cancelStep();
     if (result.kind === 'permissionDenied') return reportFailure(result.kind);
     store.setState({ phase: { kind: 'cropping', image: result.image } });
@@ -119,8 +122,9 @@ export function createScanActions(
     cancelStep,
     pickPage: () =>
       runStep((signal) => {
+        const { phase } = store.getState();
         store.setState({ phase: { kind: 'picking' } });
-        return source === 'pdf' ? pickDocument(signal) : pickImage(signal);
+        return source === 'pdf' ? pickDocument(signal) : pickImage(phase, signal);
       }),
     recognizeDocument: (document, firstPageIndex) =>
       runStep((signal) => readDocument(document, firstPageIndex, signal)),

@@ -42,7 +42,7 @@ export function createPractice(context: AppContext, passage: Passage): Practice 
 
   function leavePractice(): void {
     voice.pausePlayback();
-    reading.stopReading();
+    reading.leaveReading();
   }
 
   return { store, tokenizedText, resetPlayback, leavePractice, ...voice, ...reading };

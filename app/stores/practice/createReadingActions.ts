@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 
+import { deleteCheckpoint } from '../../database/checkpointRepository';
 import type { Passage } from '../../domain/passages/passage';
 import type { ReadingTarget } from '../../domain/sessions/session';
 import type { TokenizedText } from '../../domain/text/types';
@@ -30,6 +31,8 @@ export interface ReadingActions {
   /** Resolves when the session is stored, discarded or refused. */
   startReading: (target: ReadingTarget, onLimitReached: () => void) => Promise<void>;
   stopReading: () => void;
+  /** Ends a session as Stop does, or discards the one whose failed save the learner has seen. */
+  leaveReading: () => void;
   retrySave: (options: { shouldKeepRecording: boolean }) => Promise<void>;
 }
 
@@ -44,6 +47,7 @@ interface ReadingDependencies {
 export function createReadingActions(dependencies: ReadingDependencies): ReadingActions {
   const { context, passage, tokenizedText, store, voice } = dependencies;
   let readingController: AbortController | undefined;
+  let hasLeft = false;
 
   function handleEvent(event: ReadingEvent): void {
     switch (event.type) {
@@ -70,7 +74,10 @@ export function createReadingActions(dependencies: ReadingDependencies): Reading
         phase: { kind: 'completed', sessionId: reading.checkpoint.id, wasInterrupted },
       });
     } catch {
-      store.setState({ phase: { kind: 'saveFailed', reading } });
+      // After leaving, nobody can retry. The next launch completes the session from its checkpoint.
+      store.setState(
+        hasLeft ? IDLE_STATE : { phase: { kind: 'saveFailed', reading, wasInterrupted } },
+      );
     }
   }
 
@@ -79,6 +86,7 @@ export function createReadingActions(dependencies: ReadingDependencies): Reading
     voice.pausePlayback();
     const controller = new AbortController();
     readingController = controller;
+    hasLeft = false;
     store.setState({
       ...IDLE_STATE,
       phase: { kind: 'starting' },
@@ -117,6 +125,15 @@ export function createReadingActions(dependencies: ReadingDependencies): Reading
     readingController?.abort();
   }
 
+  function leaveReading(): void {
+    hasLeft = true;
+    const { phase } = store.getState();
+    if (phase.kind !== 'saveFailed') return stopReading();
+    store.setState(IDLE_STATE);
+    // If storage still refuses the deletion, the next launch completes the session instead.
+    deleteCheckpoint(context.database, phase.reading.checkpoint.id).catch(() => undefined);
+  }
+
   async function retrySave({
     shouldKeepRecording,
   }: {
@@ -125,8 +142,8 @@ export function createReadingActions(dependencies: ReadingDependencies): Reading
     const { phase } = store.getState();
     if (phase.kind !== 'saveFailed') return;
     const recordingUris = shouldKeepRecording ? phase.reading.recordingUris : [];
-    await saveReading({ ...phase.reading, recordingUris }, false);
+    await saveReading({ ...phase.reading, recordingUris }, phase.wasInterrupted);
   }
 
-  return { startReading, stopReading, retrySave };
+  return { startReading, stopReading, leaveReading, retrySave };
 }

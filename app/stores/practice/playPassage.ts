@@ -25,9 +25,11 @@ export async function playPassage(
   let hasBoundaries = false;
 
   for (const sentence of passage.sentences.filter((candidate) => hasOverlap(candidate, range))) {
-    const charStart = Math.max(sentence.charStart, range.charStart);
+    const firstToken = findRangeFrom(passage.tokens, Math.max(sentence.charStart, range.charStart));
+    // The marks before a sentence's first token change how it is spoken: "¿Dónde", "$5".
+    const charStart =
+      firstToken?.index === sentence.tokenStart ? sentence.charStart : range.charStart;
     const spokenRange = { charStart, charEnd: sentence.charEnd };
-    const firstToken = findRangeFrom(passage.tokens, charStart);
     onHighlight(hasBoundaries && firstToken ? firstToken : spokenRange);
     hasBoundaries = false;
 

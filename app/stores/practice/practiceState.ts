@@ -10,7 +10,7 @@ export type PracticePhase =
   | { kind: 'starting' }
   | { kind: 'listening' }
   | { kind: 'saving' }
-  | { kind: 'saveFailed'; reading: FinishedReading }
+  | { kind: 'saveFailed'; reading: FinishedReading; wasInterrupted: boolean }
   | { kind: 'completed'; sessionId: string; wasInterrupted: boolean };
 
 export type PracticeNotice =
@@ -29,7 +29,7 @@ export interface PracticeState {
   /** Indexed by sentence, so that an update changes only the sets of the sentences it affects. */
   correctTokensBySentence: readonly (ReadonlySet<number> | undefined)[];
   correctCount: number;
-  /** The token that the reader is expected to say next. */
+  /** The token that the reader is expected to say next, or the target's last once that is correct. */
   nextTokenIndex: number | null;
   /** The microphone level, from 0 to 1. */
   level: number;

@@ -65,7 +65,9 @@ export async function runReading(
     if (request.isVoiceAudible()) return matcher.ignoreHypothesis(hypothesis);
     const update = matcher.matchHypothesis(hypothesis);
     if (hypothesis.transcript.trim() !== '') log.recordSpeech(update.correctTokenIndexes);
-    onEvent({ type: 'matched', update });
+    // The views follow this index, and must not move to a sentence or a page outside the target.
+    const nextTokenIndex = Math.min(update.nextTokenIndex, target.tokenEnd - 1);
+    onEvent({ type: 'matched', update: { ...update, nextTokenIndex } });
     if (update.correctTokenIndexes.includes(target.tokenEnd - 1)) {
       autoStopTimer = setTimeout(() => controller.abort(), AUTO_STOP_DELAY_MS);
     }

@@ -1,12 +1,16 @@
+import { readFileSync } from 'node:fs';
+
+import { createDictionary } from '../../app/services/dictionary/createDictionary';
 import { createStandIns } from '../../dev/stand-ins/createStandIns';
 import { FakeFileStorage } from '../../dev/stand-ins/FakeFileStorage';
 import { openSqlJsConnection } from '../../dev/stand-ins/openSqlJsConnection';
-import { createNodeDictionary } from '../../scripts/dictionary/createNodeDictionary';
+import { getAssetPath } from '../../scripts/dictionary/paths';
 
 /** Wednesday 13 January 2027, 16:00 local time. */
 export const START_DATE = new Date(2027, 0, 13, 16);
 
-const dictionary = createNodeDictionary();
+// Advancing the fake timers does not wait for an asynchronous read, so tests would race with it.
+const dictionary = createDictionary(async (name) => readFileSync(getAssetPath(name), 'utf8'));
 
 function createKeyValueStorage() {
   const values = new Map();

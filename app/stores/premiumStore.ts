@@ -17,6 +17,7 @@ interface PremiumState {
   checkCachedEntitlement: () => boolean;
   /** Asks the store. While it is unreachable, the cached entitlement applies. */
   refreshEntitlement: () => Promise<void>;
+  /** While a purchase is pending, returns its outcome instead of starting another. */
   purchaseProduct: (productId: string) => Promise<BillingOutcome>;
   restorePurchases: () => Promise<BillingOutcome>;
 }
@@ -31,6 +32,9 @@ export async function loadPremiumStore(services: Services): Promise<PremiumStore
   const { billing, clock, keyValueStorage } = services;
   const storedValue = await readJson(keyValueStorage, ENTITLEMENT_KEY);
   let cache = entitlementCacheSchema.safeParse(storedValue).data ?? null;
+  let requestCount = 0;
+  let cachedRequestNumber = 0;
+  let pendingPurchase: Promise<BillingOutcome> | undefined;
 
   return createStore<PremiumState>((set) => {
     function checkCachedEntitlement(): boolean {
@@ -40,23 +44,27 @@ export async function loadPremiumStore(services: Services): Promise<PremiumStore
     }
 
     async function fetchEntitlement(): Promise<boolean> {
+      const requestNumber = ++requestCount;
       const { isPremium, expiresAt } = await billing.getEntitlement();
+      // A slow response to an earlier request must not undo a purchase.
+      if (requestNumber < cachedRequestNumber) return checkCachedEntitlement();
+
+      cachedRequestNumber = requestNumber;
       cache = { isPremium, expiresAt, checkedAt: clock.getNow().getTime() };
-      // A full disk must not undo a purchase. The store reports it again at the next launch.
+      // Nor must a full disk. The store reports the purchase again at the next launch.
       await keyValueStorage.setItem(ENTITLEMENT_KEY, JSON.stringify(cache)).catch(() => undefined);
       return checkCachedEntitlement();
     }
 
-    async function runTransaction(
-      transaction: () => Promise<void>,
-      outcomeWithoutPremium: BillingFailure,
-    ): Promise<BillingOutcome> {
-      try {
-        await transaction();
-        return (await fetchEntitlement()) ? 'unlocked' : outcomeWithoutPremium;
-      } catch (error) {
-        return getBillingFailure(error);
-      }
+    async function runPurchase(productId: string): Promise<BillingOutcome> {
+      await billing.purchase(productId);
+      // The payment is made, so a failed check must not be reported as a failure to connect or pay.
+      return (await fetchEntitlement().catch(() => false)) ? 'unlocked' : 'failed';
+    }
+
+    async function runRestore(): Promise<BillingOutcome> {
+      await billing.restore();
+      return (await fetchEntitlement()) ? 'unlocked' : 'nothingToRestore';
     }
 
     return {
@@ -66,8 +74,11 @@ export async function loadPremiumStore(services: Services): Promise<PremiumStore
         checkCachedEntitlement();
         await fetchEntitlement().catch(() => undefined);
       },
-      purchaseProduct: (productId) => runTransaction(() => billing.purchase(productId), 'failed'),
-      restorePurchases: () => runTransaction(() => billing.restore(), 'nothingToRestore'),
+      purchaseProduct: (productId) =>
+        (pendingPurchase ??= runPurchase(productId)
+          .catch(getBillingFailure)
+          .finally(() => (pendingPurchase = undefined))),
+      restorePurchases: () => runRestore().catch(getBillingFailure),
     };
   });
 }

@@ -1,0 +1,195 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestDevice } from '../../../../test/harness/createTestDevice';
+import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
+import { reopenApp } from '../../../../test/harness/reopenApp';
+import {
+  addPassage,
+  addSession,
+  addSessions,
+  countRows,
+  grantPremium,
+} from '../../../../test/harness/seedData';
+import { openTab, press, pressTwice } from '../../../../test/harness/userActions';
+import { unavailableBilling } from '../../../services/billing/unavailableBilling';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const SLOW_REQUEST_MS = 3_000;
+/** A purchase is followed by a request for the entitlement. */
+const SLOW_PURCHASE_MS = 2 * SLOW_REQUEST_MS;
+const PREMIUM_MESSAGE = 'You have Premium. Thank you!';
+
+async function openPaywall(mode = 'succeed', serviceOverrides = {}) {
+  const device = { ...(await createTestDevice()), ...serviceOverrides };
+  await renderApp(device);
+  if (mode !== 'succeed') device.billing.mode = mode;
+  await openTab('Settings');
+  await press(/^Readlark Premium/);
+  return device;
+}
+
+test('lists both products, with the yearly one selected', async () => {
+  await openPaywall();
+
+  expect(screen.getByRole('radio', { name: 'Yearly, £29.99 a year' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Monthly, £4.99 a month' })).not.toBeChecked();
+  expect(screen.getByText('Save 49%')).toBeOnTheScreen();
+});
+
+test('buys the selected product and closes', async () => {
+  const { billing } = await openPaywall();
+
+  await press(/^Monthly/, 'radio');
+  await press('Buy');
+
+  expect(billing.purchasedProductIds).toEqual(['premium.monthly']);
+  expect(screen.getByText(PREMIUM_MESSAGE)).toBeOnTheScreen();
+});
+
+test('disables Buy while the products load', async () => {
+  await openPaywall('slow');
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
+});
+
+test('shows "Connect to buy" offline, and the products after Retry', async () => {
+  const { billing } = await openPaywall('unreachable');
+  expect(screen.getByText('Connect to buy')).toBeOnTheScreen();
+
+  billing.mode = 'succeed';
+  await press('Retry');
+
+  expect(screen.queryByText('Connect to buy')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeEnabled();
+});
+
+test('says that the store is unavailable in a build without one', async () => {
+  await openPaywall('succeed', { billing: unavailableBilling });
+
+  expect(screen.getByText(/^The store is not available/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
+});
+
+test.each([
+  ['Buy', 'refuse', 'The store did not accept the payment. You have not been charged.'],
+  ['Buy', 'unreachable', 'Connect to buy'],
+  ['Restore', 'unreachable', 'Connect to the internet to restore purchases.'],
+  ['Restore', 'succeed', 'There is no Premium purchase to restore on this store account.'],
+])('explains a failed %s in the mode "%s", and allows a retry', async (name, mode, message) => {
+  const { billing } = await openPaywall();
+  billing.mode = mode;
+
+  await press(name);
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name })).toBeEnabled();
+});
+
+test('restores an earlier purchase and closes', async () => {
+  grantPremium(await openPaywall());
+
+  await press('Restore');
+
+  expect(screen.getByText(PREMIUM_MESSAGE)).toBeOnTheScreen();
+});
+
+test('buys once on a double tap', async () => {
+  const { billing } = await openPaywall();
+
+  await pressTwice('Buy');
+
+  expect(billing.purchasedProductIds).toEqual(['premium.yearly']);
+});
+
+test('returns to the passage after a purchase at the weekly limit', async () => {
+  const device = await createTestDevice();
+  await addSessions(device, await addPassage(device), 5);
+  await renderApp(device);
+  await press(/^Cat story/);
+  await press('Read');
+
+  await press('Buy');
+  await press('Read');
+
+  expect(screen.getByText('Listening · 0 of 10 words')).toBeOnTheScreen();
+});
+
+describe('a slow purchase', () => {
+  async function startSlowPurchase() {
+    const device = await openPaywall();
+    device.billing.mode = 'slow';
+    await press('Buy');
+    return device;
+  }
+
+  test('shows that it is waiting, and disables Restore', async () => {
+    await startSlowPurchase();
+
+    expect(screen.getByRole('button', { name: 'Waiting for the store…' })).toBeBusy();
+    expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
+  });
+
+  test('unlocks Premium after the learner has left, without closing their screen', async () => {
+    await startSlowPurchase();
+    await press('Close');
+    await press('About Readlark');
+
+    await advanceTime(SLOW_PURCHASE_MS);
+
+    await press('Back');
+    expect(screen.getByText(PREMIUM_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('is not repeated by Buy on a reopened Paywall', async () => {
+    const { billing } = await startSlowPurchase();
+    await press('Close');
+    billing.mode = 'succeed';
+    await press(/^Readlark Premium/);
+
+    await press('Buy');
+    await advanceTime(SLOW_PURCHASE_MS);
+
+    expect(billing.purchasedProductIds).toEqual(['premium.yearly']);
+  });
+});
+
+describe('offline', () => {
+  async function launchOfflineWithPremium() {
+    const device = await createTestDevice();
+    grantPremium(device);
+    await addSession(device, await addPassage(device), { hasRecording: true });
+    await renderApp(device);
+    device.billing.mode = 'unreachable';
+    await openTab('Settings');
+    return device;
+  }
+
+  test('keeps Premium on day 7', async () => {
+    await launchOfflineWithPremium();
+
+    await reopenApp(7 * DAY_MS - 60_000);
+
+    expect(screen.getByText(PREMIUM_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('reverts to the free limits on day 8, and deletes nothing', async () => {
+    const device = await launchOfflineWithPremium();
+
+    await reopenApp(7 * DAY_MS + 60_000);
+
+    expect(screen.getByText('5 of 5 free sessions left this week')).toBeOnTheScreen();
+    expect(countRows(device, 'sessions')).toBe(1);
+    expect(device.fileStorage.listFiles()).toHaveLength(1);
+  });
+
+  test('regains Premium at the next successful check', async () => {
+    const { billing } = await launchOfflineWithPremium();
+    await reopenApp(8 * DAY_MS);
+
+    billing.mode = 'succeed';
+    await reopenApp();
+
+    expect(screen.getByText(PREMIUM_MESSAGE)).toBeOnTheScreen();
+  });
+});

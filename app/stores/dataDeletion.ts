@@ -24,10 +24,11 @@ export async function deletePassage(context: AppContext, passageId: string): Pro
 
 /** Deletes everything except the entitlement and the allowance record. It is safe to repeat. */
 export async function deleteAllData(context: AppContext): Promise<void> {
+  // Settings go first: after a crash, the app must not look empty while it still holds them.
+  await context.settingsStore.getState().resetSettings();
   await deleteAllRows(context.database);
   await refreshStoredData(context);
   await deleteOrphanedFiles(context);
   context.services.fileStorage.clearTemporaryFiles();
-  await context.settingsStore.getState().resetSettings();
   await eraseDeletedContent(context.database);
 }

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText, Card, Row, SPACING } from '../design-system';
+
+const MINIMUM_WIDTH = 84;
 
 interface StatCardProps {
   value: string;
@@ -10,8 +12,10 @@ interface StatCardProps {
 }
 
 export function StatCard({ value, label, icon }: StatCardProps): ReactElement {
+  // With large text the cards wrap instead of shrinking.
+  const flexBasis = MINIMUM_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible style={[styles.card, { flexBasis }]}>
       <Row gap="xs">
         {icon}
         <AppText variant="figure">{value}</AppText>
@@ -26,9 +30,9 @@ export function StatCard({ value, label, icon }: StatCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    minWidth: '28%',
+
     paddingVertical: SPACING.md + 2,
-    paddingRight: SPACING.sm,
+    paddingRight: 0,
     gap: 0,
   },
 });

@@ -37,7 +37,7 @@ function WordChip({
       <AppText variant="strong" color={missed.text} style={styles.word}>
         {word}
       </AppText>
-      {missCount !== undefined && (
+      {missCount !== undefined && missCount > 1 && (
         <AppText variant="secondary" color={missed.text}>
           ×{missCount}
         </AppText>
@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     borderRadius: RADIUS.card,
   },
-  word: { flexShrink: 1 },
+  word: { flexShrink: 1, minWidth: 0, marginVertical: SPACING.sm },
 });

@@ -7,13 +7,19 @@ import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './routes';
+import { TabBarScrim } from './TabBarScrim';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
-      tabBar={(props) => <FloatingTabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <TabBarScrim />
+          <FloatingTabBar {...props} />
+        </>
+      )}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="MyTexts" component={MyTextsScreen} />

@@ -77,7 +77,10 @@ export function createPreview(): Services {
       // The app reads permissions again on returning to the foreground.
       document.dispatchEvent(new Event('visibilitychange'));
     },
-    sayWords: (words) => recognizer.emitTranscript(words, true),
+    sayWords: (words) => {
+      recognizer.emitEvent({ type: 'level', level: 0.8 });
+      recognizer.emitTranscript(words, true);
+    },
     loadSampleData: () => loadSampleData(services),
   };
   return services;

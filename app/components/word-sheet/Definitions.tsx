@@ -10,19 +10,20 @@ interface DefinitionsProps {
 }
 
 interface EntryProps {
-  word: string;
   entry: DictionaryEntry;
+  /** Whether the headword differs from the printed word. */
+  hasHeadword: boolean;
   /** Whether the entry's reading distinguishes it from another entry. */
   hasReading: boolean;
 }
 
-function Entry({ word, entry, hasReading }: EntryProps): ReactElement {
+function Entry({ entry, hasHeadword, hasReading }: EntryProps): ReactElement {
   const { headword, reading, partOfSpeech, definitions } = entry;
   return (
     <Column gap="sm">
       <Row isWrapping>
         <Tag label={partOfSpeech} />
-        {getWordKey(headword) !== getWordKey(word) && (
+        {hasHeadword && (
           <AppText variant="secondary" tone="secondaryText">
             A form of <AppText variant="label">{headword}</AppText>
           </AppText>
@@ -35,7 +36,11 @@ function Entry({ word, entry, hasReading }: EntryProps): ReactElement {
       </Row>
       {definitions.map((definition, index) => (
         <Row key={index} gap="sm" align="flex-start">
-          {definitions.length > 1 && <AppText tone="secondaryText">{index + 1}.</AppText>}
+          {definitions.length > 1 && (
+            <AppText tone="secondaryText" style={{ fontVariant: ['tabular-nums'] }}>
+              {index + 1}.
+            </AppText>
+          )}
           <AppText style={{ flex: 1 }}>{definition}</AppText>
         </Row>
       ))}
@@ -46,11 +51,13 @@ function Entry({ word, entry, hasReading }: EntryProps): ReactElement {
 export function Definitions({ word, entries }: DefinitionsProps): ReactElement {
   if (entries.length === 0) return <NoticeBanner icon="book" message="Not in offline dictionary" />;
 
+  const hasHeadword = ({ headword }: DictionaryEntry): boolean =>
+    getWordKey(headword) !== getWordKey(word);
   const hasReading = new Set(entries.map((entry) => entry.reading)).size > 1;
   return (
     <Column gap="lg">
       {entries.map((entry, index) => (
-        <Entry key={index} word={word} entry={entry} hasReading={hasReading} />
+        <Entry key={index} entry={entry} hasHeadword={hasHeadword(entry)} hasReading={hasReading} />
       ))}
     </Column>
   );

@@ -1,11 +1,16 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { use, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
+
+import { FocusedFieldContext } from '../layouts/ScrollContent';
 
 import { useColors } from '../theme';
 import { RADIUS, SIZE, SPACING } from '../tokens/dimensions';
 import { FONT_FAMILY, TEXT_VARIANTS } from '../tokens/typography';
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
+
+/** Small enough for a multi-line field to fit above the keyboard. */
+const MULTILINE_HEIGHT_RATIO = 0.28;
 
 interface LabeledInputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -24,8 +29,17 @@ export function LabeledInput({
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.accentText : colors.card;
 
+  const multilineHeight = useWindowDimensions().height * MULTILINE_HEIGHT_RATIO;
+  const setFocusedOffset = use(FocusedFieldContext);
+  const offset = useRef(0);
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    setFocusedOffset?.(hasFocus ? offset.current : null);
+  }
+
   return (
-    <Column gap="sm">
+    <Column gap="sm" onLayout={({ nativeEvent }) => (offset.current = nativeEvent.layout.y)}>
       <Row justify="space-between">
         <AppText variant="overline" tone="secondaryText">
           {label}
@@ -38,11 +52,11 @@ export function LabeledInput({
         {...inputProps}
         aria-label={label}
         placeholderTextColor={colors.secondaryText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
         style={[
           styles.input,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [styles.multiline, { height: multilineHeight }],
           {
             color: colors.text,
             backgroundColor: colors.card,
@@ -70,5 +84,5 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILY.regular,
     fontSize: TEXT_VARIANTS.body.fontSize,
   },
-  multiline: { height: 260, paddingVertical: SPACING.md, lineHeight: 26, textAlignVertical: 'top' },
+  multiline: { paddingVertical: SPACING.md, lineHeight: 26, textAlignVertical: 'top' },
 });

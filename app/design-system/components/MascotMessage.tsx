@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
   },
   circle: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', right: -8, bottom: 0, width: 68, height: 68, borderWidth: 5 },
-  text: { maxWidth: 340 },
+  text: { maxWidth: 330, paddingHorizontal: SPACING.sm },
   actions: { minWidth: 220, gap: SPACING.md },
 });

@@ -51,9 +51,13 @@ export function ModalSheet({ label, onClose, children }: ModalSheetProps): React
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
 
+  const isMounted = useRef(false);
+
   useEffect(() => {
+    isMounted.current = true;
     Keyboard.dismiss();
     sheetRef.current?.present();
+    return () => void (isMounted.current = false);
   }, []);
 
   useEffect(() => {
@@ -71,7 +75,8 @@ export function ModalSheet({ label, onClose, children }: ModalSheetProps): React
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      onDismiss={onClose}
+      // An unmounted sheet still animates out, and must not then close its successor.
+      onDismiss={() => isMounted.current && onClose()}
       maxDynamicContentSize={height * MAXIMUM_HEIGHT_RATIO}
       backdropComponent={Backdrop}
       backgroundComponent={Background}

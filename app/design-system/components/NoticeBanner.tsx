@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme';
 import { RADIUS, SPACING } from '../tokens/dimensions';
@@ -29,8 +29,13 @@ export function NoticeBanner({ message, tone = 'info', icon, action }: Notice): 
     success: colors.correct,
   }[tone];
 
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
-    <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: fill }]}>
+    <View role="alert" style={[styles.banner, { backgroundColor: fill }]}>
       <AppIcon
         name={icon ?? DEFAULT_ICONS[tone]}
         color={tone === 'info' ? colors.accentText : text}

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.lg },
   link: { paddingHorizontal: 0, minWidth: SIZE.touchTarget },
-  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+  flexible: { flex: 1, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
 });

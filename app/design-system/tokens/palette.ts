@@ -4,7 +4,9 @@ export const palette = {
   gray50: '#F2F3F7',
   gray100: '#DFE2EA',
   gray300: '#A9ADBA',
+  gray400: '#868B99',
   gray500: '#7C8190',
+  gray550: '#6F7482',
   gray600: '#565B69',
   gray700: '#31343F',
   gray750: '#2A2D37',
@@ -40,6 +42,6 @@ export const palette = {
   translucentShadow: 'rgba(0, 0, 0, 0.22)',
   translucentWhite: 'rgba(255, 255, 255, 0.45)',
   translucentBlue: 'rgba(39, 72, 190, 0.35)',
-  translucentGreen: 'rgba(34, 197, 110, 0.42)',
-  translucentAmber: 'rgba(255, 197, 61, 0.55)',
+  translucentGreen: 'rgba(34, 197, 110, 0.5)',
+  translucentAmber: 'rgba(255, 197, 61, 0.7)',
 } as const;

@@ -12,6 +12,8 @@ export interface Theme {
   control: string;
   text: string;
   secondaryText: string;
+  /** Passage text outside the focus. It is the faintest that is still readable on the background. */
+  dimmedText: string;
   accentText: string;
   dangerText: string;
   /** The boundary of an unselected control. */
@@ -36,6 +38,7 @@ const DARK: Theme = {
   control: palette.gray700,
   text: palette.white,
   secondaryText: palette.gray300,
+  dimmedText: palette.gray400,
   accentText: palette.blue200,
   dangerText: palette.red300,
   outline: palette.gray500,
@@ -56,6 +59,7 @@ const LIGHT: Theme = {
   control: palette.gray100,
   text: palette.gray900,
   secondaryText: palette.gray600,
+  dimmedText: palette.gray550,
   accentText: palette.blue600,
   dangerText: palette.red700,
   neutral: { fill: palette.gray100, text: palette.gray900 },
@@ -73,6 +77,7 @@ const BRAND: Theme = {
   control: palette.blue400,
   text: palette.blue900,
   secondaryText: palette.blue800,
+  dimmedText: palette.blue800,
   accentText: palette.blue900,
   dangerText: palette.blue900,
   primary: { fill: palette.blue900, text: palette.white },

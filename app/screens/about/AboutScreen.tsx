@@ -30,7 +30,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
           />
           <ListRow
             title="Your pages stay yours"
-            subtitle="Texts, pictures and scores are only on this device and in your own backup."
+            subtitle="They are kept only on this device and in your own backup."
             tile={{ icon: 'document-text', color: 'green' }}
           />
           <ListRow

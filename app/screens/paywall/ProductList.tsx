@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { BILLING_MESSAGES } from '../../components/billingMessages';
 import {
+  AppText,
   Card,
   Column,
+  IconTile,
   ListRow,
   LoadingIndicator,
-  NoticeBanner,
+  PillButton,
   RadioMark,
   Tag,
   useColors,
@@ -38,12 +40,19 @@ export function ProductList({ query, selectedProduct, onSelect }: ProductListPro
   if (!query.data?.length) {
     const isOffline = getBillingFailure(query.error) === 'offline';
     return (
-      <NoticeBanner
-        tone="error"
-        icon={isOffline ? 'cloud-offline' : 'storefront'}
-        message={isOffline ? BILLING_MESSAGES.offline : BILLING_MESSAGES.unavailable}
-        action={{ label: 'Retry', onPress: () => void query.refetch() }}
-      />
+      <Card role="alert" style={styles.failure}>
+        <IconTile icon={isOffline ? 'cloud-offline' : 'storefront'} color="red" />
+        <AppText variant="strong" isCentered>
+          {isOffline ? BILLING_MESSAGES.offline : BILLING_MESSAGES.unavailable}
+        </AppText>
+        <PillButton
+          label="Retry"
+          icon="refresh"
+          variant="neutral"
+          isCompact
+          onPress={() => void query.refetch()}
+        />
+      </Card>
     );
   }
 
@@ -83,4 +92,7 @@ export function ProductList({ query, selectedProduct, onSelect }: ProductListPro
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 0, borderWidth: 2 } });
+const styles = StyleSheet.create({
+  card: { padding: 0, borderWidth: 2 },
+  failure: { alignItems: 'center' },
+});

@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
+import Svg, { Circle, Defs, Line, LinearGradient, Polygon, Polyline, Stop } from 'react-native-svg';
 
 import { useColors } from '../../design-system';
 import { AxisLabel, formatLocalDate } from './chartParts';
@@ -18,6 +18,11 @@ interface AccuracyChartProps {
   lastLabel: string;
 }
 
+function formatPoints(points: readonly PlottedPoint[]): string {
+  return points.map(({ x, y }) => `${x},${y}`).join(' ');
+}
+
+/** The line is solid between neighbouring values, and dotted across a gap. */
 export function AccuracyChart({
   geometry,
   width,
@@ -26,45 +31,55 @@ export function AccuracyChart({
 }: AccuracyChartProps): ReactElement {
   const { accentText, card, control } = useColors();
   const { points, lines, gridLines } = geometry;
+  const scoredPoints = points.filter((point) => point.accuracy !== null);
+  const baseline = `${scoredPoints.at(-1)?.x},${PLOT_BOTTOM} ${scoredPoints[0]?.x},${PLOT_BOTTOM}`;
+  const lineProps = {
+    fill: 'none',
+    stroke: accentText,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
 
   return (
     <Svg width={width} height={CHART_HEIGHT}>
+      <Defs>
+        <LinearGradient id="accuracyArea" x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0} stopColor={accentText} stopOpacity={0.24} />
+          <Stop offset={1} stopColor={accentText} stopOpacity={0.02} />
+        </LinearGradient>
+      </Defs>
       {gridLines.map(({ value, y }) => (
         <Fragment key={value}>
           <Line x1={PLOT_LEFT} x2={width} y1={y} y2={y} stroke={control} />
           <AxisLabel text={String(value)} x={0} y={y + 4} />
         </Fragment>
       ))}
-      {lines.map((line, index) => {
-        const coordinates = line.map(({ x, y }) => `${x},${y}`).join(' ');
-        const baseline = `${line.at(-1)?.x},${PLOT_BOTTOM} ${line[0]?.x},${PLOT_BOTTOM}`;
-        return (
-          <Fragment key={index}>
-            <Polygon points={`${coordinates} ${baseline}`} fill={accentText} fillOpacity={0.14} />
-            <Polyline
-              points={coordinates}
-              fill="none"
-              stroke={accentText}
-              strokeWidth={3}
-              strokeLinejoin="round"
-              strokeLinecap="round"
-            />
-          </Fragment>
-        );
-      })}
-      {points.map(
-        (point) =>
-          point.accuracy !== null && (
-            <Circle
-              key={point.date}
-              cx={point.x}
-              cy={point.y}
-              r={point === selectedPoint ? 7 : 4.5}
-              fill={accentText}
-              stroke={card}
-              strokeWidth={2}
-            />
-          ),
+      {scoredPoints.length > 1 && (
+        <>
+          <Polygon points={`${formatPoints(scoredPoints)} ${baseline}`} fill="url(#accuracyArea)" />
+          <Polyline
+            {...lineProps}
+            points={formatPoints(scoredPoints)}
+            strokeWidth={2}
+            strokeDasharray="1 5"
+          />
+        </>
+      )}
+      {lines.map((line, index) => (
+        <Polyline key={index} {...lineProps} points={formatPoints(line)} strokeWidth={3} />
+      ))}
+      {scoredPoints.map((point) => (
+        <Circle key={point.date} cx={point.x} cy={point.y} r={3.5} fill={accentText} />
+      ))}
+      {selectedPoint?.accuracy != null && (
+        <Circle
+          cx={selectedPoint.x}
+          cy={selectedPoint.y}
+          r={5.5}
+          fill={card}
+          stroke={accentText}
+          strokeWidth={3}
+        />
       )}
       {points[0] && (
         <AxisLabel

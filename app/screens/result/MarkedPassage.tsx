@@ -12,6 +12,7 @@ interface MarkedPassageProps {
 
 export function MarkedPassage({ text, wordResults }: MarkedPassageProps): ReactElement {
   const { correct, missed, secondaryText } = useColors();
+  const hasUnreachedWords = wordResults.at(-1)?.status === 'pending';
   const statusStyles: Record<WordStatus, TextStyle> = {
     correct: { color: correct.text },
     missed: { color: missed.text, backgroundColor: missed.fill, textDecorationLine: 'underline' },
@@ -29,7 +30,9 @@ export function MarkedPassage({ text, wordResults }: MarkedPassageProps): ReactE
         ))}
       </AppText>
       <AppText variant="caption" tone="secondaryText">
-        Missed words are underlined. Grey words were not reached.
+        {hasUnreachedWords
+          ? 'Missed words are underlined. Grey words were not reached.'
+          : 'Missed words are underlined.'}
       </AppText>
     </Card>
   );

@@ -105,7 +105,7 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
           {!isPremium && (
             <ListRow
               title="Get the full report"
-              subtitle="Hear yourself and see each sentence"
+              subtitle="With your own recording"
               tile={{ icon: 'lock-closed', color: 'yellow' }}
               onPress={() => navigation.navigate('Paywall')}
             />

@@ -26,11 +26,7 @@ export function ShareRow({ session }: { session: Session }): ReactElement {
   return (
     <ListRow
       title="Share with a teacher"
-      subtitle={
-        hasFailed
-          ? 'Sharing did not open. Please try again.'
-          : 'Your score as text, never your voice'
-      }
+      subtitle={hasFailed ? 'Sharing did not open. Please try again.' : 'As text, never your voice'}
       tile={{ icon: 'share-social', color: 'green' }}
       onPress={runAction}
     />

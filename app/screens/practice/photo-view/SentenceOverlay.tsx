@@ -10,10 +10,13 @@ import type { PageSentence } from './getPageSentences';
 
 const LINE_HIT_SLOP = 6;
 
+/** Multiplying leaves the print dark, as a highlighter pen does. */
+const TINT_STYLE: ViewStyle = { borderRadius: 3, mixBlendMode: 'multiply' };
+
 const MARK_STYLES: Record<TokenMark, ViewStyle | undefined> = {
   none: undefined,
-  spoken: { borderRadius: 3, backgroundColor: FIXED_COLORS.photoSpoken },
-  correct: { borderRadius: 3, backgroundColor: FIXED_COLORS.photoCorrect },
+  spoken: { ...TINT_STYLE, backgroundColor: FIXED_COLORS.photoSpoken },
+  correct: { ...TINT_STYLE, backgroundColor: FIXED_COLORS.photoCorrect },
   next: { borderBottomWidth: 2, borderColor: FIXED_COLORS.photoSelection },
 };
 

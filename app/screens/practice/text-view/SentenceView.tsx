@@ -86,7 +86,11 @@ export const SentenceView = memo(function SentenceView({
       {clusters.map((cluster) => (
         <View
           key={cluster.tokens[0]?.index}
-          style={[localStyles.cluster, styles.cluster, cluster.hasTrailingSpace && styles.space]}
+          style={[
+            localStyles.cluster,
+            styles.cluster,
+            cluster.hasTrailingSpace ? styles.space : styles.noSpace,
+          ]}
         >
           {renderContent(cluster)}
         </View>

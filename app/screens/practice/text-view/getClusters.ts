@@ -6,6 +6,9 @@ import type { SentenceRun } from './getDisplayBlocks';
 /** The end of the text between two tokens that belongs to the second: an opening mark. */
 const OPENING_PATTERN = /(?:«\s?|[\p{Ps}\p{Pi}¿¡])+$|(?<=\s)(?:«\s)?\S+$/u;
 
+/** Japanese typesetting never starts a line with a small kana or a length mark. */
+const NON_STARTER_PATTERN = /^[ぁぃぅぇぉっゃゅょァィゥェォッャュョー]$/;
+
 /** Tokens and their punctuation, which a line break never separates. */
 export interface Cluster {
   tokens: Token[];
@@ -26,7 +29,7 @@ function getPrefixStart(
   return token.charStart - (OPENING_PATTERN.exec(gap)?.[0].length ?? 0);
 }
 
-/** A cluster is one token, or the tokens below one annotation. */
+/** A cluster is one token, one Japanese syllable, or the tokens below one annotation. */
 export function getClusters(
   passage: TokenizedText,
   run: SentenceRun,
@@ -46,7 +49,9 @@ export function getClusters(
     const annotation = candidate && hasOverlap(candidate, token) ? candidate : undefined;
 
     const previous = clusters.at(-1);
-    if (annotation && previous?.annotation === annotation) {
+    const isJoined =
+      annotation !== undefined || (previous?.suffix === '' && NON_STARTER_PATTERN.test(token.text));
+    if (previous && isJoined && previous.annotation === annotation) {
       Object.assign(previous, ending).tokens.push(token);
     } else {
       const prefix = text.slice(getPrefixStart(passage, run, token), token.charStart);

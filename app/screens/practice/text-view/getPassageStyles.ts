@@ -15,6 +15,8 @@ export interface PassageStyles {
   token: ViewStyle;
   cluster: ViewStyle;
   space: ViewStyle;
+  /** Closes the gap that the tokens' padding leaves inside twenty-six. */
+  noSpace: ViewStyle;
   paragraph: ViewStyle;
   dimmedText: TextStyle;
   marks: Record<TokenMark, { token?: ViewStyle; text?: TextStyle }>;
@@ -61,8 +63,9 @@ export function getPassageStyles(
       marginRight: hasPinyin ? fontSize * 0.16 : 0,
     },
     space: { marginRight: fontSize * (isCharacters ? 0.3 : 0.09) * spacing * spacing },
+    noSpace: isCharacters ? {} : { marginRight: -2 * tokenPadding },
     paragraph: { paddingTop: fontSize * 0.6 },
-    dimmedText: { color: colors.outline },
+    dimmedText: { color: colors.dimmedText },
     marks: {
       none: {},
       next: {},

@@ -1,4 +1,4 @@
-import { CJK_LETTERS, findTokenRanges } from '../text/findTokenRanges';
+import { CJK_LETTERS, TOKEN_CHARACTER_PATTERN } from '../text/findTokenRanges';
 import type { Language } from '../text/language';
 import { sliceText } from '../text/ranges';
 import { splitText } from './splitText';
@@ -19,7 +19,7 @@ const SCRIPT_PATTERNS: Record<Language, RegExp> = {
 export function findTextProblem(text: string, language: Language): TextProblem | null {
   if (text === '') return 'empty';
   const hasPartWithoutTokens = splitText(text, language).some(
-    (part) => findTokenRanges(sliceText(text, part), language).length === 0,
+    (part) => !TOKEN_CHARACTER_PATTERN.test(sliceText(text, part)),
   );
   if (hasPartWithoutTokens) return 'noWords';
   const isWrongScript = /\p{L}/u.test(text) && !SCRIPT_PATTERNS[language].test(text);

@@ -9,8 +9,9 @@ export function getDefaultTitle(now: Date): string {
 
 /** Returns `title` on one line and within the limit. The result is empty for a blank title. */
 export function normalizeTitle(title: string, maximumLength = MAXIMUM_TITLE_LENGTH): string {
-  // Cleaning follows the cut, because it removes half a surrogate pair.
-  return cleanCharacters(title.trim().slice(0, maximumLength)).replace(/\n+/g, ' ');
+  const singleLine = cleanCharacters(title).replace(/\n+/g, ' ');
+  // The cut can leave a trailing space or half a surrogate pair.
+  return cleanCharacters(singleLine.slice(0, maximumLength));
 }
 
 export function getPartTitle(title: string, partIndex: number, partCount: number): string {

@@ -1,4 +1,4 @@
-import { findRangeFrom, sliceText } from '../text/ranges';
+import { findRangeFrom, hasOverlap, sliceText } from '../text/ranges';
 import type { CharRange, TokenizedText } from '../text/types';
 import type { MissedWord, WordResult } from './session';
 
@@ -45,7 +45,8 @@ export function classifyWords(
 ): ClassifiedWords {
   const resultsByWord = new Map<CharRange, WordResult[]>();
   for (const result of wordResults) {
-    const range = findRangeFrom(segments, result.charStart) ?? result;
+    const segment = findRangeFrom(segments, result.charStart);
+    const range = segment && hasOverlap(segment, result) ? segment : result;
     resultsByWord.set(range, [...(resultsByWord.get(range) ?? []), result]);
   }
 

@@ -1,9 +1,25 @@
 import type { Language } from './language';
 
-const TERMINATOR_PATTERN =
-  /\n|[。！？｡]+[」』”’）)]*|[.!?…]+(?:["'”’)\]」』]| ?»)*(?=\s|$)|[!?]+(?=[\u3041-\u9fff])/g;
+const EMOJI = String.raw`[\p{Extended_Pictographic}\p{Emoji_Modifier}\u200d\ufe0f]`;
+/** Closing quotation marks and emoji belong to the sentence before them. */
+const TRAILER = String.raw`(?:["'”’)\]」』]|[^\S\n]?(?:»|${EMOJI}))*`;
+const TERMINATOR_PATTERN = new RegExp(
+  [
+    String.raw`\n`,
+    String.raw`(?:[。！？｡]+|．(?![\d０-９]))(?:[」』”’）)]|${EMOJI})*`,
+    // The lookbehind lets only the first mark of a run start a match, which keeps the time linear.
+    String.raw`[.!?…](?<![.!?…].)[.!?…]*${TRAILER}(?=\s|$)`,
+    // The space after a sentence can be missing: "好!我", "home.The".
+    String.raw`(?:[!?]|\.(?<=[\u3041-\u9fff].))(?=[\u3041-\u9fff])`,
+    String.raw`[.!?](?<=\p{Ll}{2}.)(?=\p{Lu}\p{Ll})`,
+  ].join('|'),
+  'gu',
+);
+/** The particles that follow a quotation, but not the words that start with と. */
+const QUOTATIVE_PATTERN = /^(?:と(?!ころ|ても|つぜん|うとう|きどき|なり)|って|하고|라고)/;
 const LAST_WORD_PATTERN = /[\p{L}\p{N}.]+$/u;
 const NEXT_WORD_PATTERN = /^[^\p{L}\p{N}\n]*([\p{L}\p{N}]+)/u;
+const LOWER_CASE_PATTERN = /^\p{Ll}/u;
 const CONTEXT_LENGTH = 24;
 
 function createWordSet(words: string): ReadonlySet<string> {
@@ -19,18 +35,24 @@ const ENGLISH_PREFIX_ABBREVIATIONS = createWordSet(
   'mr mrs ms dr prof st mt rev sgt capt gen lt col gov sen vs e.g i.e cf',
 );
 const NUMBER_ABBREVIATIONS = createWordSet(
-  'no nos p pp pág núm fig vol ch art approx jan feb aug sept oct nov dec',
+  'no nos p pp pág págs núm fig vol ch art jan feb aug sept oct nov dec',
 );
+/** Like an initial, these can also end a sentence: "St. Paul", but "Baker St. It was late". */
+const AMBIGUOUS_ABBREVIATIONS = createWordSet('St m ex');
+const LONG_ABBREVIATIONS = createWordSet('approx aprox dept corp bros misc incl');
 /** Words that mark a new sentence after an initial: "plan B. Then", but "J. K. Rowling". */
 const SENTENCE_STARTERS = createWordSet(
-  'The It He She We They You This That Then There But And El La Los Las Le Les Il Elle',
+  'I The It He She We They You This That Then There But And El La Los Las Le Les Il Elle',
 );
 
 function isAbbreviation(word: string, nextWord: string, language: Language): boolean {
   const lowerCaseWord = word.toLowerCase();
   const prefixes = PREFIX_ABBREVIATIONS[language] ?? ENGLISH_PREFIX_ABBREVIATIONS;
-  if (prefixes.has(lowerCaseWord)) return true;
+  if (AMBIGUOUS_ABBREVIATIONS.has(word) && SENTENCE_STARTERS.has(nextWord)) return false;
+  if (prefixes.has(lowerCaseWord) || LONG_ABBREVIATIONS.has(lowerCaseWord)) return true;
   if (NUMBER_ABBREVIATIONS.has(lowerCaseWord)) return /^\d/.test(nextWord);
+  // Before lower case, only a long word ends a sentence: "etc. and", but "cats. they".
+  if (LOWER_CASE_PATTERN.test(nextWord)) return !/^\p{L}{4,}$/u.test(word);
   const isInitial = word !== 'I' && /^(?:\p{Lu}\.)*\p{Lu}$/u.test(word);
   return isInitial && !SENTENCE_STARTERS.has(nextWord);
 }
@@ -43,9 +65,8 @@ function isSentenceEnd(text: string, match: RegExpExecArray, language: Language)
   const following = text.slice(matchEnd, matchEnd + CONTEXT_LENGTH);
   const nextWord = NEXT_WORD_PATTERN.exec(following)?.[1] ?? '';
   // A reporting clause continues the sentence: "Run!" she said. 「おはよう。」と言った。
-  const isReportingClause = /[」』”"]$/.test(terminator) && /^(?:と|って|하고|라고)/.test(nextWord);
-  if (isReportingClause || /^\p{Ll}/u.test(nextWord)) return false;
-  if (terminator !== '.') return true;
+  if (/[」』”"]$/.test(terminator) && QUOTATIVE_PATTERN.test(nextWord)) return false;
+  if (terminator !== '.') return /^[。｡]/.test(terminator) || !LOWER_CASE_PATTERN.test(nextWord);
 
   const preceding = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
   const isListNumber = /(?:^|\n)\d{1,2}$/.test(preceding);

@@ -9,16 +9,32 @@ function getCommonLength(maximumLength: number, isEqualAt: (offset: number) => b
   return length;
 }
 
-/** Returns the offset in the edited text that corresponds to `baseOffset`. */
+/** Returns the lengths of the start and the end that both texts share, without overlap. */
+function getCommonEnds(first: string, second: string): [prefix: number, suffix: number] {
+  const shorterLength = Math.min(first.length, second.length);
+  const prefixLength = getCommonLength(shorterLength, (offset) => first[offset] === second[offset]);
+  const suffixLength = getCommonLength(
+    shorterLength,
+    (offset) => first.at(-1 - offset) === second.at(-1 - offset),
+  );
+  // Where two blocks start with the same words, the change starts with the line and not after them.
+  const lineStart = first.slice(0, prefixLength).lastIndexOf('\n') + 1;
+  const start = lineStart + suffixLength >= shorterLength ? lineStart : prefixLength;
+  return [start, Math.min(suffixLength, shorterLength - start)];
+}
+
+/**
+ * Returns the offset in the edited text that corresponds to `baseOffset`. Text that was inserted
+ * exactly there follows the result.
+ */
 function mapOffset(edits: readonly Change[], baseOffset: number): number {
   let baseIndex = 0;
   let editedIndex = 0;
   for (const { added, removed, value } of edits) {
-    if (!added && baseIndex + value.length > baseOffset) {
-      return editedIndex + (removed ? 0 : baseOffset - baseIndex);
-    }
-    if (!added) baseIndex += value.length;
-    if (!removed) editedIndex += value.length;
+    if (baseIndex >= baseOffset) break;
+    const length = added ? value.length : Math.min(value.length, baseOffset - baseIndex);
+    if (!added) baseIndex += length;
+    if (!removed) editedIndex += length;
   }
   return editedIndex;
 }
@@ -36,18 +52,14 @@ export function mergeTextChange(
   const edits = diffChars(baseText, editedText, { maxEditLength: MAXIMUM_EDIT_LENGTH });
   if (!edits) return null;
 
-  const shorterLength = Math.min(baseText.length, changedText.length);
-  const prefixLength = getCommonLength(
-    shorterLength,
-    (offset) => baseText[offset] === changedText[offset],
-  );
-  const suffixLength = getCommonLength(
-    shorterLength - prefixLength,
-    (offset) => baseText.at(-1 - offset) === changedText.at(-1 - offset),
-  );
+  const [prefixLength, suffixLength] = getCommonEnds(baseText, changedText);
+  const baseEnd = baseText.length - suffixLength;
+  // What the learner typed at the very end stays before an appended page.
+  const start =
+    prefixLength === baseText.length ? editedText.length : mapOffset(edits, prefixLength);
   return (
-    editedText.slice(0, mapOffset(edits, prefixLength)) +
+    editedText.slice(0, start) +
     changedText.slice(prefixLength, changedText.length - suffixLength) +
-    editedText.slice(mapOffset(edits, baseText.length - suffixLength))
+    editedText.slice(Math.max(start, mapOffset(edits, baseEnd)))
   );
 }

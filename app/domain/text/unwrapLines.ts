@@ -1,55 +1,93 @@
+import { findLineBreaks, type LineBreak } from './findLineBreaks';
 import { getLineJoint } from './getLineJoint';
 import type { Language } from './language';
+import { getWidth, INTERNAL_SENTENCE_END_PATTERN } from './lineFeatures';
 
-/** Line widths are in columns; a CJK character occupies two. */
+// The scan layout judges printed lines by the same features.
+export * from './lineFeatures';
+
+/** Widths are in columns. */
 const MINIMUM_PROSE_WIDTH = 36;
 const MAXIMUM_VERSE_WIDTH = 60;
+const MAXIMUM_WRAP_WIDTH = 140;
+/** Lines in a proportional font differ in their number of characters. */
 const FULL_LINE_RATIO = 0.8;
+/** Applies where the width is the only evidence of wrapping. */
+const STRICT_FULL_LINE_RATIO = 0.92;
 
-const WIDE_CHARACTER_PATTERN = /[\u3000-\u9fff\uac00-\ud7af\uff00-\uff60]/g;
-export const SENTENCE_END_PATTERN = /[.!?…。！？]["'”’» 」』)]*$/;
-export const INTERNAL_SENTENCE_END_PATTERN = /[\p{L}]{3}[.!?] \p{Lu}|다\. |。[^」”]/u;
-export const CLAUSE_END_PATTERN = /[^\p{L}\p{N}-]$/u;
-/** A dialogue dash, a bullet, a list number or a speaker's name. */
-export const ITEM_START_PATTERN =
-  /^(?:[-–—•*·]|\d{1,2}[.)] |\p{Lu}[\p{L} ]{0,15}: |\p{Lo}{1,4}[:：])/u;
-export const QUOTATION_START_PATTERN = /^["“‘«「]/;
-
-export function getWidth(line: string): number {
-  return line.length + (line.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
+/** Lines with no blank line between them. */
+interface Paragraph {
+  lines: readonly string[];
+  breaks: readonly LineBreak[];
+  width: number;
 }
 
-/** Returns whether the author chose the line breaks, as in a poem, a dialogue or a list. */
-function hasDeliberateBreaks(lines: readonly string[], width: number): boolean {
-  const brokenLines = lines.slice(0, -1);
-  if (brokenLines.every((line) => SENTENCE_END_PATTERN.test(line))) return true;
+function getMaximum(values: readonly number[]): number {
+  return values.reduce((maximum, value) => Math.max(maximum, value), 0);
+}
+
+function parseParagraph(text: string): Paragraph {
+  const lines = text.split('\n');
+  // An address cannot be wrapped, so it may exceed the width of the other lines.
+  const wrappableLines = lines.filter((line) => !/^https?:\S+$/.test(line));
+  return { lines, breaks: findLineBreaks(lines), width: getMaximum(wrappableLines.map(getWidth)) };
+}
+
+function isFull({ extendedWidth }: LineBreak, width: number, ratio: number): boolean {
+  return width <= MAXIMUM_WRAP_WIDTH && extendedWidth > width * ratio;
+}
+
+function isWrapped(lineBreak: LineBreak, width: number): boolean {
+  if (lineBreak.isBeforeItem) return false;
+  const ratio = lineBreak.isOpen ? FULL_LINE_RATIO : STRICT_FULL_LINE_RATIO;
+  return lineBreak.isBeforeContinuation || isFull(lineBreak, width, ratio);
+}
+
+/** Returns whether the lines look like a poem or a list without bullets. */
+function isVerse({ lines, breaks, width }: Paragraph): boolean {
   if (width > MAXIMUM_VERSE_WIDTH) return false;
   if (lines.every((line) => /^\P{L}*\p{Lu}/u.test(line))) return true;
+
+  // The first line may be a heading.
+  const openBreaks = breaks.slice(1).filter(({ isOpen }) => isOpen);
+  const shortBreaks = openBreaks.filter((lineBreak) => !isFull(lineBreak, width, FULL_LINE_RATIO));
+  if (shortBreaks.length * 2 > openBreaks.length) return true;
   if (lines.some((line) => INTERNAL_SENTENCE_END_PATTERN.test(line))) return false;
 
-  const punctuatedCount = brokenLines.filter((line) => CLAUSE_END_PATTERN.test(line)).length;
-  return width < MINIMUM_PROSE_WIDTH || punctuatedCount * 2 > brokenLines.length;
+  const proseBreaks = breaks.filter(({ isBeforeItem }) => !isBeforeItem);
+  const punctuatedCount = proseBreaks.filter(({ isPunctuated }) => isPunctuated).length;
+  return width < MINIMUM_PROSE_WIDTH || punctuatedCount * 2 > proseBreaks.length;
 }
 
-function isWrapped(line: string, nextLine: string, width: number): boolean {
-  if (ITEM_START_PATTERN.test(nextLine)) return false;
-  if (SENTENCE_END_PATTERN.test(line) && QUOTATION_START_PATTERN.test(nextLine)) return false;
-  const nextWord = /^[!-\u2fff]*/.exec(nextLine)?.[0] ?? '';
-  return /^\p{Ll}/u.test(nextLine) || getWidth(line) + nextWord.length >= width * FULL_LINE_RATIO;
+function isWrappedProse(paragraph: Paragraph): boolean {
+  const { breaks, width } = paragraph;
+  const hasWrappedSentence = breaks.some((each) => each.isOpen && isWrapped(each, width));
+  return hasWrappedSentence && !isVerse(paragraph);
 }
 
-function unwrapParagraph(paragraph: string, language: Language): string {
-  const lines = paragraph.split('\n');
-  const width = lines.reduce((maximum, line) => Math.max(maximum, getWidth(line)), 0);
-  const isDeliberate = hasDeliberateBreaks(lines, width);
+/** Returns whether wrapping at `wrapWidth` explains every break inside a sentence. */
+function isWrappedAt({ breaks, width }: Paragraph, wrapWidth: number): boolean {
+  return (
+    width * STRICT_FULL_LINE_RATIO <= wrapWidth &&
+    breaks.every((each) => !each.isOpen || isFull(each, wrapWidth, STRICT_FULL_LINE_RATIO))
+  );
+}
 
+/** `wrapWidth` is null if only a word that is split by a hyphen may be joined. */
+function joinParagraph(
+  { lines, breaks }: Paragraph,
+  wrapWidth: number | null,
+  language: Language,
+): string {
   const terminatedLines = lines.map((line, index) => {
-    const nextLine = lines[index + 1];
-    if (nextLine === undefined) return line;
-    const joint = getLineJoint(line, nextLine, language);
-    if (joint === 'removeHyphen') return line.slice(0, -1);
-    const isJoined = /\p{L}-$/u.test(line) || (!isDeliberate && isWrapped(line, nextLine, width));
+    const lineBreak = breaks[index];
+    if (!lineBreak) return line;
+    const isHyphenated = !lineBreak.isBeforeItem && /\p{L}-$/u.test(line.slice(-3));
+    const isJoined = isHyphenated || (wrapWidth !== null && isWrapped(lineBreak, wrapWidth));
     if (!isJoined) return `${line}\n`;
+
+    const joint = getLineJoint(line, lines[index + 1] ?? '', language);
+    if (joint === 'removeHyphen') return line.slice(0, -1);
     return joint === 'space' ? `${line} ` : line;
   });
   return terminatedLines.join('');
@@ -57,8 +95,17 @@ function unwrapParagraph(paragraph: string, language: Language): string {
 
 /** Joins the lines of hard-wrapped prose. Poems, dialogues, lists and headings keep their lines. */
 export function unwrapLines(text: string, language: Language): string {
-  return text
-    .split(/\n{2,}/)
-    .map((paragraph) => unwrapParagraph(paragraph, language))
+  const paragraphs = text.split(/\n{2,}/).map(parseParagraph);
+  const proseParagraphs = new Set(paragraphs.filter(isWrappedProse));
+  // A short paragraph is often ambiguous by itself, so the others show how the text was wrapped.
+  const proseWidth = getMaximum([...proseParagraphs].map(({ width }) => width));
+
+  function getWrapWidth(paragraph: Paragraph): number | null {
+    if (proseParagraphs.has(paragraph)) return paragraph.width;
+    return isWrappedAt(paragraph, proseWidth) ? proseWidth : null;
+  }
+
+  return paragraphs
+    .map((paragraph) => joinParagraph(paragraph, getWrapWidth(paragraph), language))
     .join('\n\n');
 }

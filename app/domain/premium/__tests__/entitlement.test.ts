@@ -1,0 +1,32 @@
+import { entitlementCacheSchema, isPremiumActive } from '../entitlement';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const CHECKED_AT = Date.UTC(2026, 2, 1);
+
+test.each([
+  ['on day 7 offline', null, 7 * DAY_MS, true],
+  ['at the start of day 8 offline', null, 7 * DAY_MS + 1, false],
+  ['on day 8 offline, before it expires', CHECKED_AT + 30 * DAY_MS, 8 * DAY_MS, false],
+  ['just before it expires', CHECKED_AT + DAY_MS, DAY_MS - 1, true],
+  ['when it expires', CHECKED_AT + DAY_MS, DAY_MS, false],
+  ['after the clock is set back', null, -DAY_MS, true],
+])('evaluates Premium %s', (_name, expiresAt, elapsedMs, expectedResult) => {
+  const cache = { isPremium: true, expiresAt, checkedAt: CHECKED_AT };
+
+  expect(isPremiumActive(cache, new Date(CHECKED_AT + elapsedMs))).toBe(expectedResult);
+});
+
+test.each([null, { isPremium: false, expiresAt: null, checkedAt: CHECKED_AT }])(
+  'the cache %j gives no Premium',
+  (cache) => {
+    expect(isPremiumActive(cache, new Date(CHECKED_AT))).toBe(false);
+  },
+);
+
+test.each([
+  true,
+  { isPremium: true, expiresAt: null },
+  { isPremium: 'false', expiresAt: null, checkedAt: 0 },
+])('rejects the stored value %j', (storedValue) => {
+  expect(entitlementCacheSchema.safeParse(storedValue).success).toBe(false);
+});

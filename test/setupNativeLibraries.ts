@@ -1,6 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 
+import { format } from 'node:util';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -27,3 +29,13 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+// Any warning fails its test. A test that expects one replaces the method with `jest.spyOn`.
+const consoleMessages = [];
+for (const method of ['error', 'warn']) {
+  console[method] = (...values) => consoleMessages.push(`console.${method}: ${format(...values)}`);
+}
+
+afterEach(() => {
+  if (consoleMessages.length > 0) throw new Error(consoleMessages.splice(0).join('\n\n'));
+});

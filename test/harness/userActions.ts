@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { setAppState } from '../native/appState';
 import { advanceTime } from './renderApp';
 
 export async function press(name, role = 'button') {
@@ -28,4 +29,34 @@ export async function readAloud(device, transcript, durationSec = 12) {
   await advanceTime(durationSec * 1000);
   await sayWords(device, transcript);
   await press('Stop');
+}
+
+export async function longPress(name) {
+  fireEvent(await screen.findByRole('button', { name }), 'longPress');
+  await advanceTime();
+}
+
+/** Delivers both taps before the app can render the first. */
+export async function pressTwice(name) {
+  const button = await screen.findByRole('button', { name });
+  await advanceTime(0, () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+export async function switchAppAndReturn() {
+  await advanceTime(0, () => setAppState('background'));
+  await advanceTime(0, () => setAppState('active'));
+}
+
+export async function chooseSource(source) {
+  await press('Add');
+  await press(new RegExp(`^${source},`));
+}
+
+/** Goes from My Texts to the Review of one photographed page. */
+export async function scanPage() {
+  await chooseSource('Camera');
+  await press('Use this page');
 }

@@ -7,6 +7,8 @@ import { createShards } from '../createShards';
 import type { AssetContents } from '../writeAssets';
 import { buildChineseLexicon } from './buildChineseLexicon';
 import { collectChineseWords, type ChineseWord } from './collectChineseWords';
+import { collectVariantReadings } from './collectVariantReadings';
+import { readCedict } from './readCedict';
 
 const MAX_ENTRY_COUNT = 5;
 
@@ -44,12 +46,16 @@ function createRecord(
 }
 
 export function buildChineseAssets(): AssetContents {
-  const wordsBySpelling = collectChineseWords();
+  const cedict = readCedict();
+  const wordsBySpelling = collectChineseWords(cedict);
   const records = [...wordsBySpelling.keys()]
     .map((spelling) => [spelling, createRecord(spelling, wordsBySpelling)] as const)
     .filter(([, record]) => record.length > 0);
   return {
-    [CHINESE_LEXICON_ASSET]: buildChineseLexicon(wordsBySpelling),
+    [CHINESE_LEXICON_ASSET]: buildChineseLexicon(
+      wordsBySpelling,
+      collectVariantReadings(cedict, wordsBySpelling),
+    ),
     ...createShards(CHINESE_ENTRIES, new Map(records)),
   };
 }

@@ -19,8 +19,23 @@ function getWordCost(word: ChineseWord, likeliestWord: ChineseWord): number {
   return word.pinyin === likeliestWord.pinyin ? cost : cost + SECOND_READING_PENALTY;
 }
 
+/** Returns the words that supply a spelling's readings, with one more for each new variant. */
+function listReadWords(
+  words: readonly ChineseWord[],
+  variantPinyins: readonly string[],
+): ChineseWord[] {
+  const readWords = words.filter((word, index) => index === 0 || word.tier !== 'minor');
+  const variants = [...new Set(variantPinyins)]
+    .filter((pinyin) => readWords.every((word) => word.pinyin !== pinyin))
+    .flatMap((pinyin) =>
+      words.slice(0, 1).map((word): ChineseWord => ({ ...word, pinyin, tier: 'minor' })),
+    );
+  return [...readWords, ...variants];
+}
+
 export function buildChineseLexicon(
   wordsBySpelling: ReadonlyMap<string, readonly ChineseWord[]>,
+  variantReadings: ReadonlyMap<string, readonly string[]>,
 ): ChineseLexiconAsset {
   const syllableCodes = new Map<string, string>();
 
@@ -31,14 +46,12 @@ export function buildChineseLexicon(
   }
 
   const entries = [...wordsBySpelling].flatMap(([spelling, words]) =>
-    words
-      .filter((word, index) => index === 0 || word.tier !== 'minor')
-      .map((word) => ({
-        spelling,
-        reading: word.pinyin.split(' ').map(encodeSyllable).join(''),
-        contextId: CHINESE_CONTEXTS.indexOf(getChineseContext(word)),
-        cost: getWordCost(word, words[0] ?? word),
-      })),
+    listReadWords(words, variantReadings.get(spelling) ?? []).map((word) => ({
+      spelling,
+      reading: word.pinyin.split(' ').map(encodeSyllable).join(''),
+      contextId: CHINESE_CONTEXTS.indexOf(getChineseContext(word)),
+      cost: getWordCost(word, words[0] ?? word),
+    })),
   );
   return {
     lexicon: packLexicon(entries, CHINESE_CONTEXTS, getConnectionCost),

@@ -3,7 +3,7 @@ import { pinyin as findPinyin } from 'pinyin-pro';
 import type { PartOfSpeech } from '../../../app/domain/dictionary/types';
 import { readGlossary } from '../readGlossary';
 import { inferPartOfSpeech } from './inferPartOfSpeech';
-import { normalizePinyin, readCedict, type CedictEntry } from './readCedict';
+import { normalizePinyin, type CedictEntry } from './readCedict';
 import { readJiebaWords, type JiebaWord } from './readJiebaWords';
 
 export interface ChineseWord {
@@ -85,12 +85,12 @@ function convertEntry(entry: CedictEntry, jiebaWord: JiebaWord | undefined): Chi
 }
 
 /** Returns the words of each Simplified or Traditional spelling, the likeliest first. */
-export function collectChineseWords(): Map<string, ChineseWord[]> {
+export function collectChineseWords(cedict: readonly CedictEntry[]): Map<string, ChineseWord[]> {
   const jiebaWords = readJiebaWords();
   const glossaryWords = readGlossaryWords(jiebaWords);
   const wordsBySpelling = new Map(glossaryWords);
 
-  for (const entry of readCedict()) {
+  for (const entry of cedict) {
     const { simplified, definitions } = entry;
     const jiebaWord = jiebaWords.get(simplified);
     const overrides = glossaryWords.get(simplified)?.filter((word) => isSameReading(word, entry));

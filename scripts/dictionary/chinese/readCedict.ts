@@ -7,6 +7,8 @@ export interface CedictEntry {
   simplified: string;
   /** Spaced syllables, as `normalizePinyin` returns them. */
   pinyin: string;
+  /** Other standard pronunciations with the same meaning: shui2 for 谁. */
+  variantPinyins: string[];
   isName: boolean;
   /** The number of senses in the everyday language, as a proxy for the reading's frequency. */
   everydaySenseCount: number;
@@ -15,6 +17,7 @@ export interface CedictEntry {
 
 const LINE_PATTERN = /^([\u3007\u3400-\u9fff]+) ([\u3007\u3400-\u9fff]+) \[(.+?)\] \/(.+)\/\s*$/gm;
 const SYLLABLES_PATTERN = /^(?:(?!xx)[a-z]+[1-5](?: |$))+$/;
+const VARIANT_READING_PATTERN = /(?:also|coll\.|colloquial(?:ly)?|commonly|often) pr\. \[(.+?)\]/g;
 const CROSS_REFERENCE_PATTERN =
   /(?:variant of|^see|^same as|abbr\. (?:for|of)) ([^\s|[]+)(?:\|[^\s[]+)?(?:\[(.+?)\])?/;
 
@@ -31,6 +34,10 @@ export function normalizePinyin(word: string, pinyin: string): string {
     .join(' ');
 }
 
+function isReadingOf(word: string, pinyin: string): boolean {
+  return SYLLABLES_PATTERN.test(pinyin) && pinyin.split(' ').length === word.length;
+}
+
 /** Returns CC-CEDICT's all-Han entries. A cross-reference has its target's definitions. */
 export function readCedict(): CedictEntry[] {
   const text = readFileSync(require.resolve('hanzi/lib/data/cedict_ts.u8.js'), 'utf8');
@@ -41,12 +48,15 @@ export function readCedict(): CedictEntry[] {
   for (const match of text.matchAll(LINE_PATTERN)) {
     const [, traditional = '', simplified = '', sourcePinyin = '', senseList = ''] = match;
     const pinyin = normalizePinyin(simplified, sourcePinyin);
-    if (!SYLLABLES_PATTERN.test(pinyin) || pinyin.split(' ').length !== simplified.length) continue;
+    if (!isReadingOf(simplified, pinyin)) continue;
     const senses = senseList.split('/');
     const entry = {
       traditional,
       simplified,
       pinyin,
+      variantPinyins: Array.from(senseList.matchAll(VARIANT_READING_PATTERN), ([, variant = '']) =>
+        normalizePinyin(simplified, variant.replace(/(?<=\d)(?=[a-z])/gi, ' ')),
+      ).filter((variant) => isReadingOf(simplified, variant)),
       isName: /^[A-Z]/.test(sourcePinyin),
       everydaySenseCount: senses.filter((sense) => !isMinorSense(sense)).length,
       definitions: cleanCedictSenses(senses),

@@ -4,6 +4,7 @@ import { lookUpCompound } from '../lookUpCompound';
 import { getPackedValue, type PackedMap } from '../packedMap';
 import { FRENCH_SOUNDS_ASSET } from './frenchTables';
 import { lookUpFrenchForm } from './lookUpFrenchForm';
+import { predictFrenchSoundKeys } from './predictFrenchSoundKeys';
 import { splitElision } from './splitElision';
 
 /** The plural endings -s, -x and the -nt of -aient, and the -e of -ée, are silent. */
@@ -17,7 +18,7 @@ function findSoundKeys(key: string, sounds: PackedMap): string[] {
     return findSoundKeys(elision.host, sounds).map((soundKey) => elision.soundKey + soundKey);
   }
   const homophone = key.replace(SILENT_ENDING_PATTERN, (ending) => (ending === 'ent' ? 't' : ''));
-  return homophone === key ? [] : findSoundKeys(homophone, sounds);
+  return homophone === key ? predictFrenchSoundKeys(key) : findSoundKeys(homophone, sounds);
 }
 
 export const frenchDictionary: LanguageDictionary = {

@@ -15,7 +15,7 @@ const SPELLING_RULES: readonly Replacement[] = [
   [/ch/g, 'ʧ'],
   [/^sh/, 'ʃ'],
   [/^p(?=s)/, ''],
-  [/ll(?!$)|(?:^hi|y)(?=[aeiouáéíóú])/g, 'ʝ'],
+  [/ll(?!$)|(?:^h?i|y)(?=[aeiouáéíóú])/g, 'ʝ'],
   [/z|c(?=[eiéí])/g, 'θ'],
   [/qu(?=[eiéí])|c?k|[cq]/g, 'k'],
   [/j|g(?=[eiéí])/g, 'x'],
@@ -27,7 +27,16 @@ const SPELLING_RULES: readonly Replacement[] = [
   [/y/g, 'i'],
   [/[üw]/g, 'u'],
   [/h/g, ''],
-  [/([bdflmpst])\1/g, '$1'],
+  [/([bdfklmpstθ])\1|(n)n(?![aeiouáéíóú])/g, '$1$2'],
+];
+/** Each rule gives another standard pronunciation of a word. */
+const VARIANT_RULES: readonly Replacement[] = [
+  // A loanword's h is aspirated: hockey and jóquey.
+  [/^h(?=.*(?:[kw]|sh|([bfpst])\1|[^aeiou]y$|[mn]ster|ll$))/, 'j'],
+  // A prefix merges with an equal vowel: antiincendios and antincendios.
+  [/^(ant|sem|mult|min|r|pr|sobr|contr|extr|micr|aut|c)([aeio])h?\2(?=.{4})/, '$1$2'],
+  // An initial w is reinforced: whisky and güisqui.
+  [/^(?:wh?|hu)(?=[aeiáéí])/, 'gü'],
 ];
 const GLIDE_RULES: readonly Replacement[] = [
   [/i(?=[aeouáéóú])|(?<=[aeoáéó])i/g, 'j'],
@@ -61,11 +70,19 @@ export function getSpanishIpa(word: string): string | null {
   return ipa === '' ? null : ipa;
 }
 
-/** The key omits stress, as scoring ignores accents. m and n are one phoneme before b or p. */
+/** m and n are one phoneme before b or p, and so are d and t at the end of a word. */
+function getSoundKey(spelling: string): string {
+  return applyReplacements(spelling, SPELLING_RULES)
+    .replace(/[áéíóú]/g, removeAccent)
+    .replace(/m(?=[bp])/g, 'n')
+    .replace(/t$/, 'd');
+}
+
+/** Keys omit stress, as scoring ignores accents. */
 export function findSpanishSoundKeys(word: string): string[] {
   if (!WORD_PATTERN.test(word)) return [];
-  const soundKey = applyReplacements(word, SPELLING_RULES)
-    .replace(/[áéíóú]/g, removeAccent)
-    .replace(/m(?=[bp])/g, 'n');
-  return soundKey === '' ? [] : [soundKey];
+  const spellings = [word, ...VARIANT_RULES.map((rule) => word.replace(...rule))];
+  return [...new Set([...new Set(spellings)].map(getSoundKey))].filter(
+    (soundKey) => soundKey !== '',
+  );
 }

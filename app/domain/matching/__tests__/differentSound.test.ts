@@ -49,7 +49,13 @@ test.each([
 test.each([
   ['en', '21', 'twenty'],
   ['en', 'everyday', 'every'],
+  ['es', 'vamos a la', 'vamos la'],
+  ['es', 'lee', 'le'],
+  ['es', 'hola', 'jola'],
+  ['fr', 'Zorbaque', 'Zorbique'],
   ['zh', '银行', '银形'],
+  ['zh', '去哪儿', '去哪'],
+  ['zh', '女儿', '女'],
   ['ja', '山に登る', 'さんに登る'],
   ['ja', 'ビール', 'ビル'],
   ['ja', 'きって', 'きて'],

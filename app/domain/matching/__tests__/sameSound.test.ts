@@ -12,6 +12,16 @@ const NEEDING_A_TABLE = {
     ['ko', '같이 무리', '가치 물이'],
     ['ko', '나의 모래', '나에 모레'],
   ],
+  'second readings': [
+    ['zh', '幼崽', '幼仔'],
+    ['zh', '写', '血'],
+  ],
+  'loanwords and names': [
+    ['es', 'el jóquey y el iodo', 'el hockey y el yodo'],
+    ['es', 'Glen bebe güisqui', 'Glenn bebe whisky'],
+    ['fr', 'Zorbaque et Phaldou', 'Zorback et Faldoo'],
+  ],
+  'a prefix that merges with its vowel': [['es', 'antiinflamatorio', 'antinflamatorio']],
   'tone sandhi': [['zh', '你手', '泥手']],
   'kana and kanji': [
     ['ja', 'すべて', '全て'],
@@ -47,6 +57,7 @@ const NEEDING_NO_TABLE = {
     ['ko', '화학 물질', '화학물질'],
     ['ko', '할 수있다', '할수 있다'],
     ['es', 'la anotación', 'la notación'],
+    ['es', 'mira a la niña', 'mira la niña'],
   ],
   'apostrophes and contractions': [
     ['en', 'I don’t know', 'I do not know'],
@@ -65,7 +76,10 @@ const NEEDING_NO_TABLE = {
     ['en', 'No. 9, e.g. this', 'number nine for example this'],
     ['es', '300 a. C.', 'trescientos antes de Cristo'],
     ['fr', 'av. J.-C.', 'avant Jésus-Christ'],
+    ['es', 'vitamina D', 'vitamina de'],
     ['zh', '5km', '五公里'],
+    ['zh', '70 km/h', '七十公里每小时'],
+    ['zh', '8 km²', '八平方公里'],
     ['ja', '3kg', '三キロ'],
     ['ko', '5km를', '오 킬로미터를'],
     ['ko', 'TV를', '티브이를'],
@@ -121,6 +135,14 @@ const NEEDING_NO_TABLE = {
     ['zh', '6.5', '六点五'],
     ['ko', '3.5', '삼 점 오'],
   ],
+  arithmetic: [
+    ['en', '3 + 2 = 5', 'three plus two equals five'],
+    ['es', '3 × 4', 'tres por cuatro'],
+    ['fr', '9 - 4', 'neuf moins quatre'],
+    ['zh', '8÷2=4', '八除以二等于四'],
+    ['ja', '3+2', '三たす二'],
+    ['ko', '3 + 2', '삼 더하기 이'],
+  ],
   fractions: [
     ['en', 'add 1/2 and ¾', 'add a half and three quarters'],
     ['es', '3/4', 'tres cuartos'],
@@ -135,6 +157,8 @@ const NEEDING_NO_TABLE = {
     ['es', '20 %', 'veinte por ciento'],
     ['fr', '20 %', 'vingt pour cent'],
     ['zh', '20%', '百分之二十'],
+    ['zh', '10-20%', '百分之十到二十'],
+    ['zh', '90°F', '九十华氏度'],
     ['ja', '20%', '20パーセント'],
     ['ko', '20%가', '이십 퍼센트가'],
   ],
@@ -143,6 +167,7 @@ const NEEDING_NO_TABLE = {
     ['en', '£2.50', 'two pounds fifty'],
     ['en', '$0.75', '75 cents'],
     ['en', '$3 million', 'three million dollars'],
+    ['en', '$1.5 billion', '1.5 billion dollars'],
     ['es', '2,50 €', 'dos euros con cincuenta'],
     ['fr', '2,50 €', 'deux euros cinquante'],
     ['zh', '¥5', '五元'],
@@ -172,4 +197,8 @@ describe.each(Object.entries(NEEDING_NO_TABLE))('%s, with or without a table', (
     expectMatchInBothDirections(first, second, await loadPronunciations(language));
     expectMatchInBothDirections(first, second, createEmptyTable(language));
   });
+});
+
+test('the 儿 of an erhua word is credited with its syllable', async () => {
+  expect(getPendingText('有一点儿冷', '有一点冷', await loadPronunciations('zh'))).toBe('');
 });

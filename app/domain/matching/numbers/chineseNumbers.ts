@@ -2,6 +2,7 @@ import { toCardinal } from 'n2words/zh-Hans-CN';
 
 import { combinePhrases } from '../rules/combinePhrases';
 import type { TokenContext } from '../rules/types';
+import { createOperatorRules } from './createOperatorRules';
 import type { NumberRules } from './types';
 
 const DIGIT_NAMES = ['零一二三四五六七八九', '〇一二三四五六七八九', '零幺二三四五六七八九'].map(
@@ -20,7 +21,11 @@ function spellInteger(value: number, { before }: TokenContext): string[] {
     phrases.push(cardinal.replace(/^二$|(?<!十)二(?=[百千万亿])/g, '两'));
     phrases.push(cardinal.replace(/(?<!十)二(?=[千万亿])/g, '两'));
   }
-  return [...new Set(phrases)];
+  // A last unit that follows the next larger one is often omitted: 1500 is 一千五.
+  const shortForms = phrases.map((phrase) =>
+    phrase.replace(/(?<=万.)千$|(?<=千.)百$|(?<=百.)十$/, ''),
+  );
+  return [...new Set([...phrases, ...shortForms])];
 }
 
 function spellTime(hour: number, minute: number): string[] {
@@ -49,8 +54,12 @@ export const CHINESE_NUMBERS: NumberRules = {
   currencyNames: { '¥': ['元', '块', '日元'], $: ['美元'], '£': ['英镑'], '€': ['欧元'] },
   priceTemplates: [],
   symbolRules: [
+    ...createOperatorRules({ '+': '加', '−': '减', '×': '乘|乘以', '÷': '除以', '=': '等于' }),
     { after: /^ ?%/, templates: ['百分之#'] },
-    { after: /^ ?°c/, templates: ['#摄氏度', '#度'] },
+    { after: /^%?[-–~](?=[\d.]+%)/, templates: ['百分之#到', '百分之#至'] },
+    { after: /^ ?‰/, templates: ['千分之#'] },
+    { after: /^ ?°c/, templates: ['#摄氏度', '摄氏#度', '#度'] },
+    { after: /^ ?°f/, templates: ['#华氏度', '华氏#度'] },
     { after: /^ ?°/, templates: ['#度'] },
     { after: /^ ?[-–~] ?(?=\d)/, templates: ['#到', '#至'] },
   ],

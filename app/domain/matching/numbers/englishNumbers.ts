@@ -2,6 +2,7 @@ import { toCardinal, toOrdinal } from 'n2words/en-US';
 
 import { combinePhrases } from '../rules/combinePhrases';
 import type { TokenContext } from '../rules/types';
+import { createOperatorRules } from './createOperatorRules';
 import type { NumberRules } from './types';
 
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
@@ -104,6 +105,13 @@ export const ENGLISH_NUMBERS: NumberRules = {
     '¢ pence',
   ],
   symbolRules: [
+    ...createOperatorRules({
+      '+': 'plus',
+      '−': 'minus',
+      '×': 'times',
+      '÷': 'divided by',
+      '=': 'equals',
+    }),
     { after: /^ ?%/, templates: ['# percent'] },
     { after: /^ ?¢/, templates: ['# cents'] },
     { after: /^ ?°/, templates: ['# degrees', '# degree'] },

@@ -1,6 +1,7 @@
 import { toCardinal, toOrdinal } from 'n2words/fr-FR';
 
 import { combinePhrases } from '../rules/combinePhrases';
+import { createOperatorRules } from './createOperatorRules';
 import type { NumberRules } from './types';
 
 function spellFeminine(value: number): string {
@@ -58,6 +59,13 @@ export const FRENCH_NUMBERS: NumberRules = {
   },
   priceTemplates: ['# $ ¢', '# $ ¢ centimes', '# $ et ¢ centimes', '¢ centimes'],
   symbolRules: [
+    ...createOperatorRules({
+      '+': 'plus',
+      '−': 'moins',
+      '×': 'fois',
+      '÷': 'divisé par',
+      '=': 'égale|égal',
+    }),
     { after: /^ ?%/, templates: ['# pour cent'] },
     { after: /^ ?°/, templates: ['# degrés', '# degré'] },
     { after: /^[-–](?=\d)/, templates: ['# à'] },

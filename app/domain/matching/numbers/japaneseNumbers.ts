@@ -1,6 +1,7 @@
 import { toCardinal } from 'n2words/ja-JP';
 
 import { combinePhrases } from '../rules/combinePhrases';
+import { createOperatorRules } from './createOperatorRules';
 import type { NumberRules } from './types';
 
 const DIGIT_NAMES = ['〇一二三四五六七八九', '零一二三四五六七八九'].map((names) =>
@@ -35,6 +36,13 @@ export const JAPANESE_NUMBERS: NumberRules = {
   currencyNames: { '¥': ['円'], $: ['ドル'], '£': ['ポンド'], '€': ['ユーロ'] },
   priceTemplates: [],
   symbolRules: [
+    ...createOperatorRules({
+      '+': 'たす|プラス',
+      '−': 'ひく|マイナス',
+      '×': 'かける',
+      '÷': 'わる',
+      '=': 'イコール',
+    }),
     // A counter changes the reading of its number, so both are looked up together: 一人, 三本.
     { after: /^([\p{Script=Han}つ])/u, templates: ['#$1'] },
     { after: /^ ?%/, templates: ['# パーセント'] },

@@ -2,6 +2,7 @@ import { toCardinal } from 'n2words/ko-KR';
 
 import { combinePhrases } from '../rules/combinePhrases';
 import type { TokenContext } from '../rules/types';
+import { createOperatorRules } from './createOperatorRules';
 import type { NumberRules } from './types';
 
 const NATIVE_TENS = ['', ...'열 스물 서른 마흔 쉰 예순 일흔 여든 아흔'.split(' ')];
@@ -57,6 +58,13 @@ export const KOREAN_NUMBERS: NumberRules = {
   currencyNames: { '₩': ['원'], $: ['달러'], '£': ['파운드'], '€': ['유로'], '¥': ['엔'] },
   priceTemplates: [],
   symbolRules: [
+    ...createOperatorRules({
+      '+': '더하기',
+      '−': '빼기',
+      '×': '곱하기',
+      '÷': '나누기',
+      '=': '은|는',
+    }),
     { after: /^ ?%/, templates: ['# 퍼센트', '# 프로'] },
     { after: /^ ?°c?/, templates: ['# 도'] },
     { after: /^ ?[-–~] ?(?=\d)/, templates: ['# 에서', '# 대'] },

@@ -2,6 +2,7 @@ import { toCardinal, toOrdinal } from 'n2words/es-ES';
 
 import { combinePhrases } from '../rules/combinePhrases';
 import type { TokenContext } from '../rules/types';
+import { createOperatorRules } from './createOperatorRules';
 import type { NumberRules } from './types';
 
 function spellInteger(value: number, { after }: TokenContext): string[] {
@@ -63,6 +64,13 @@ export const SPANISH_NUMBERS: NumberRules = {
     '¢ centavos',
   ],
   symbolRules: [
+    ...createOperatorRules({
+      '+': 'más',
+      '−': 'menos',
+      '×': 'por',
+      '÷': 'entre|dividido por|dividido entre',
+      '=': 'igual a|es igual a',
+    }),
     { after: /^ ?%/, templates: ['# por ciento', '# por cien'] },
     { after: /^\.(?:[oa]|er)\b/, templates: ['#'] },
     { after: /^ ?°/, templates: ['# grados', '# grado'] },

@@ -1,12 +1,13 @@
 import { combinePhrases } from '../rules/combinePhrases';
-import type { SpokenForm, TokenContext } from '../rules/types';
+import type { TokenContext } from '../rules/types';
 import { parseNumeral, spellIntegerDigits, spellNumeral } from './spellNumeral';
 import type { NumberRules } from './types';
 
 const SYMBOL_BEFORE_PATTERN = /([$£€¥₩]) ?$/;
 const SYMBOL_AFTER_PATTERN = /^ ?([$£€¥₩])(?!\d)/;
 /** The currency is said after the scale word: "$3 million" is "three million dollars". */
-const SCALE_PATTERN = /^ ?([mb]illion|trillion|thousand|millones|[万萬亿億])/;
+const SCALE_PATTERN = /^ ?(?:[mb]illion|trillion|thousand|millones|[万萬亿億])/;
+const SYMBOL_BEFORE_SCALE_PATTERN = /([$£€¥₩]) ?[\d.,]+ ?$/;
 
 function spellAmountWithCents(
   rules: NumberRules,
@@ -32,15 +33,20 @@ function spellAmountWithCents(
 }
 
 /** Returns the ways to say a number that has a currency symbol on either side. */
-export function spellPrice(rules: NumberRules, context: TokenContext): SpokenForm[] {
+export function spellPrice(rules: NumberRules, context: TokenContext): string[] {
   const symbol =
     SYMBOL_BEFORE_PATTERN.exec(context.before)?.[1] ??
     SYMBOL_AFTER_PATTERN.exec(context.after)?.[1];
   const names = rules.currencyNames[symbol ?? ''];
-  if (!names || !parseNumeral(context.text)) return [];
+  if (!names || !parseNumeral(context.text) || SCALE_PATTERN.test(context.after)) return [];
+  return [
+    ...combinePhrases(spellNumeral(rules, context), names),
+    ...spellAmountWithCents(rules, context, names),
+  ];
+}
 
-  const [scaleText = '', scaleWord = ''] = SCALE_PATTERN.exec(context.after) ?? [];
-  const phrases = combinePhrases(spellNumeral(rules, context), [scaleWord], names);
-  if (scaleWord === '') phrases.push(...spellAmountWithCents(rules, context, names));
-  return phrases.map((words) => ({ words, extraLength: scaleText.length }));
+/** Returns the ways to say the scale word of a price, with the currency after it. */
+export function spellPriceScale(rules: NumberRules, { before, text }: TokenContext): string[] {
+  const symbol = SCALE_PATTERN.test(text) && SYMBOL_BEFORE_SCALE_PATTERN.exec(before)?.[1];
+  return symbol ? combinePhrases([text], rules.currencyNames[symbol] ?? []) : [];
 }

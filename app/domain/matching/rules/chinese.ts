@@ -4,6 +4,8 @@ import { createExpansionTable } from './createExpansionTable';
 import type { CoveringWord, LanguageRules, Sound, SoundLookup, TokenContext } from './types';
 
 const SYLLABLE_PATTERN = /\D+\d/g;
+/** The 儿 of 一点儿 is no syllable, and recognisers often omit it. In 这儿, 那儿 and 哪儿 it has a meaning. */
+const ERHUA_KEY_PATTERN = /^(?!(?:zhe4|na[34])r5).*\dr5$/;
 
 const expandAbbreviation = createExpansionTable({
   km: '公里|千米',
@@ -13,6 +15,12 @@ const expandAbbreviation = createExpansionTable({
   kg: '公斤|千克',
   g: '克',
   ml: '毫升',
+  mg: '毫克',
+  km2: '平方公里|平方千米',
+  m2: '平方米',
+  mph: '英里每小时',
+  ghz: '吉赫|吉赫兹|千兆赫',
+  mhz: '兆赫|兆赫兹',
   〇: '零',
 });
 
@@ -42,7 +50,8 @@ function getSoundsInWord(
   word: CoveringWord,
   lookUpSound: SoundLookup,
 ): Sound[] {
-  const keys = lookUpSound(word.text).flatMap((wordKey) => {
+  const wordKeys = lookUpSound(word.text);
+  const keys = wordKeys.flatMap((wordKey) => {
     const [syllable, nextSyllable = lookUpSound(context.after.charAt(0))[0]] =
       wordKey.match(SYLLABLE_PATTERN)?.slice(word.offset) ?? [];
     if (!syllable) return [];
@@ -53,7 +62,10 @@ function getSoundsInWord(
     );
     return [syllable, ...fullTones];
   });
-  return keys.map((key) => ({ key, extraLength: 0 }));
+  const isBeforeErhua =
+    word.offset === word.text.length - 2 && ERHUA_KEY_PATTERN.test(wordKeys[0] ?? '');
+  const extraLengths = isBeforeErhua ? [0, 1] : [0];
+  return keys.flatMap((key) => extraLengths.map((extraLength) => ({ key, extraLength })));
 }
 
 export const CHINESE_RULES: LanguageRules = {
@@ -61,8 +73,13 @@ export const CHINESE_RULES: LanguageRules = {
   numbers: CHINESE_NUMBERS,
   getSpellingKey: (word) => word,
   expandWord: ({ text }) => expandAbbreviation(text),
-  // 他/她 and 他（她） are read as a single tā.
-  contextRules: [{ text: /[他她它]/, after: /^[/(][他她它]/, templates: ['#'] }],
+  contextRules: [
+    // 他/她 and 他（她） are read as a single tā.
+    { text: /[他她它]/, after: /^[/(][他她它]/, templates: ['#'] },
+    { after: /^\/h\b/, templates: ['#每小时'] },
+    { text: /[里米]/, after: /^\/(小?[时時]|秒)/, templates: ['#每$1'] },
+    { after: /^ ?& ?/, templates: ['#和'] },
+  ],
   getSoundsWithoutWord,
   getSoundsInWord,
 };

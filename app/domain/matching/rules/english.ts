@@ -2,7 +2,7 @@ import { toCardinal, toOrdinal } from 'n2words/en-US';
 
 import { ENGLISH_NUMBERS, spellSuffixedNumeral } from '../numbers/englishNumbers';
 import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
-import { createExpansionTable } from './createExpansionTable';
+import { createExpansionTable, createUnitTable } from './createExpansionTable';
 import { createTokenWeigher } from './createTokenWeigher';
 import { getAmericanSpelling } from './getAmericanSpelling';
 import type { LanguageRules, TokenContext } from './types';
@@ -59,13 +59,17 @@ const expandAbbreviation = createExpansionTable({
   gotta: 'got to',
 });
 
-/** These are units only after a number. */
-const expandUnit = createExpansionTable({
+const expandUnit = createUnitTable({
   m: 'meters|meter|million',
   g: 'grams|gram',
   l: 'liters|liter',
   p: 'pence',
+  in: 'inches|inch',
+  yd: 'yards|yard',
   mi: 'miles|mile',
+  h: 'hours|hour',
+  hr: 'hours|hour',
+  sec: 'seconds|second',
   min: 'minutes|minute',
   c: 'celsius|centigrade',
   f: 'fahrenheit',
@@ -96,13 +100,13 @@ function spellRomanNumeral(text: string): string[] {
   return value ? [toCardinal(value), `the ${toOrdinal(value)}`] : [];
 }
 
-function expandWord({ before, text, after }: TokenContext): readonly string[] {
+function expandWord(context: TokenContext): readonly string[] {
+  const { text, after } = context;
   if (text === 'no' && /^\. ?\d/.test(after)) return ['number'];
   const abbreviations = expandAbbreviation(text);
   if (abbreviations.length > 0) return abbreviations;
-  const units = /\d ?°?$/.test(before) ? expandUnit(text) : [];
   return [
-    ...units,
+    ...expandUnit(context),
     ...expandContraction(text),
     ...spellSuffixedNumeral(text),
     ...spellRomanNumeral(text),
@@ -120,6 +124,8 @@ export const ENGLISH_RULES: LanguageRules = {
   expandWord,
   contextRules: [
     { text: /^e$/, after: /^\.g\b/, templates: ['for example'] },
+    { text: /^i$/, after: /^\.e\b/, templates: ['that is'] },
+    { before: /#$/, templates: ['number #'] },
     { before: /& ?$/, templates: ['and #'] },
     { after: /^\/h\b/, templates: ['# per hour', '# an hour'] },
   ],

@@ -2,7 +2,7 @@ import { toCardinal, toOrdinal } from 'n2words/fr-FR';
 
 import { FRENCH_NUMBERS } from '../numbers/frenchNumbers';
 import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
-import { createExpansionTable } from './createExpansionTable';
+import { createExpansionTable, createUnitTable } from './createExpansionTable';
 import { createTokenWeigher } from './createTokenWeigher';
 import type { LanguageRules, Sound, SoundLookup, TokenContext } from './types';
 
@@ -24,7 +24,10 @@ const expandAbbreviation = createExpansionTable({
   cm: 'centimètres|centimètre',
   kg: 'kilogrammes|kilogramme|kilos|kilo',
   ghz: 'gigahertz',
+  mg: 'milligrammes',
   ml: 'millilitres',
+  mph: 'miles par heure',
+  usd: 'dollars',
   km2: 'kilomètres carrés',
   m2: 'mètres carrés',
   '1er': 'premier',
@@ -32,11 +35,11 @@ const expandAbbreviation = createExpansionTable({
   '1re': 'première',
   '1ère': 'première',
   '2nd': 'second',
+  '2de': 'seconde',
   '2nde': 'seconde',
 });
 
-/** These are units only after a number. */
-const expandUnit = createExpansionTable({
+const expandUnit = createUnitTable({
   g: 'grammes|gramme',
   l: 'litres|litre',
   h: 'heures|heure',
@@ -55,23 +58,27 @@ function spellOrdinal(text: string): string[] {
   return value ? [toOrdinal(value)] : [];
 }
 
-function expandWord({ before, text }: TokenContext): readonly string[] {
+function expandWord(context: TokenContext): readonly string[] {
+  const { text } = context;
   const [, hour, minute = 0] = TIME_PATTERN.exec(text) ?? [];
   if (hour) return FRENCH_NUMBERS.spellTime(Number(hour), Number(minute));
   const romanValue = parseRomanNumeral(text);
   if (romanValue) return [toCardinal(romanValue)];
-  const units = /\d ?°?$/.test(before) ? expandUnit(text) : [];
-  return [...expandAbbreviation(text), ...units, ...spellOrdinal(text)];
+  return [...expandAbbreviation(text), ...expandUnit(context), ...spellOrdinal(text)];
 }
 
-/** Merges spellings that never differ in sound, for the names and rare words that the table lacks. */
+/** Merges spellings that never differ in sound, since the table's keys for names are uneven. */
 function respellWord(word: string): string {
   return word
     .replace(/(?<=^|')h/, '')
     .replace(/^c(?=[eéèiy])/, 's')
     .replace(/(?<![aeou])y/g, 'i')
-    .replace(/sh/g, 'ch')
-    .replace(/(?<=[^']{4}[bdegmnrt])s$/, '')
+    .replace(/shh?/g, 'ch')
+    .replace(/^wh/, 'w')
+    .replace(/oo(?=[klmr])/, 'ou')
+    .replace(/(?<=[^'c]{2})ee$/, 'i')
+    .replace(/c?k|cc(?=[aou])/g, 'k')
+    .replace(/(?<=[^']{4}[abdegimnort])s$/, '')
     .replace(/(?<![eé])([bdfmnprt]|(?<!i)l)\1/g, '$1');
 }
 
@@ -89,6 +96,7 @@ export const FRENCH_RULES: LanguageRules = {
   getSpellingKey: (word) => word.replace(/'/g, ''),
   expandWord,
   contextRules: [
+    { before: /& ?$/, templates: ['et #'] },
     { after: /^\/h\b/, templates: ['# heure', '# par heure', "# à l'heure"] },
     { text: /^j$/, after: /^\.?-c\b/, templates: ['jésus christ'] },
     { text: /^n$/, after: /^°/, templates: ['numéro'] },

@@ -1,6 +1,6 @@
 import { spellFraction } from '../numbers/spellFraction';
 import { NUMERAL_SOURCE, spellNumeral } from '../numbers/spellNumeral';
-import { spellPrice } from '../numbers/spellPrice';
+import { spellPrice, spellPriceScale } from '../numbers/spellPrice';
 import { combinePhrases } from './combinePhrases';
 import type { ContextRule, LanguageRules, SpokenForm, TokenContext } from './types';
 
@@ -10,6 +10,10 @@ const PART_PATTERN = new RegExp(`${NUMERAL_SOURCE}|[가-힣]+|[^\\d가-힣]+`, '
 const DIGIT_GROUPS_PATTERN = /^(?: \d{3})+(?!\d)/;
 const MINUS_SIGN_PATTERN = /(?:^|[^\da-z])[-−]$/;
 const DIGIT_PATTERN = /\d/;
+
+function createTokenForm(words: string): SpokenForm {
+  return { words, extraLength: 0 };
+}
 
 function applyContextRules(
   rules: readonly ContextRule[],
@@ -50,11 +54,10 @@ function getNumberForms(rules: LanguageRules, context: TokenContext): SpokenForm
     phrases.push(...combinePhrases(rules.numbers.minusWords, phrases));
   }
   return [
-    ...phrases.map((words) => ({ words, extraLength: 0 })),
+    ...[...phrases, ...spellPrice(rules.numbers, context)].map(createTokenForm),
     ...applyContextRules(rules.numbers.symbolRules, context, phrases),
     ...applyContextRules(rules.contextRules, context, phrases),
     ...spellFraction(rules.numbers, context),
-    ...spellPrice(rules.numbers, context),
   ];
 }
 
@@ -77,7 +80,7 @@ export function getSpokenForms(rules: LanguageRules, context: TokenContext): Spo
   const isMixedScript = /[a-z][가-힣]/.test(context.text);
   const phrases = isMixedScript ? expandParts(rules, context) : rules.expandWord(context);
   return [
-    ...phrases.map((words) => ({ words, extraLength: 0 })),
+    ...[...phrases, ...spellPriceScale(rules.numbers, context)].map(createTokenForm),
     ...applyContextRules(rules.contextRules, context, [context.text, ...phrases]),
   ];
 }

@@ -1,6 +1,6 @@
 import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
 import { SPANISH_NUMBERS, spellOrdinal } from '../numbers/spanishNumbers';
-import { createExpansionTable } from './createExpansionTable';
+import { createExpansionTable, createUnitTable } from './createExpansionTable';
 import { createTokenWeigher } from './createTokenWeigher';
 import type { LanguageRules, TokenContext } from './types';
 
@@ -28,16 +28,43 @@ const expandAbbreviation = createExpansionTable({
   mm: 'milímetros|milímetro',
   kg: 'kilogramos|kilogramo|kilos|kilo',
   ghz: 'gigahercios',
+  mg: 'miligramos',
   ml: 'mililitros',
+  usd: 'dólares',
+  aprox: 'aproximadamente',
   mph: 'millas por hora',
   km2: 'kilómetros cuadrados',
   m2: 'metros cuadrados',
 });
 
-/** These are units only after a number. */
-const expandUnit = createExpansionTable({
+const expandLetter = createExpansionTable({
+  b: 'be',
+  c: 'ce',
+  d: 'de',
+  f: 'efe',
+  g: 'ge',
+  h: 'hache',
+  j: 'jota',
+  k: 'ka',
+  l: 'ele',
+  m: 'eme',
+  n: 'ene',
+  ñ: 'eñe',
+  p: 'pe',
+  q: 'cu',
+  r: 'erre',
+  s: 'ese',
+  t: 'te',
+  v: 'uve',
+  w: 'uve doble',
+  x: 'equis',
+  z: 'zeta',
+});
+
+const expandUnit = createUnitTable({
   m: 'metros|metro',
   g: 'gramos|gramo',
+  t: 'toneladas|tonelada',
   l: 'litros|litro',
   h: 'horas|hora',
   min: 'minutos|minuto',
@@ -64,8 +91,12 @@ function expandWord(context: TokenContext): readonly string[] {
   if (romanValue) {
     return [...SPANISH_NUMBERS.spellInteger(romanValue, context), ...spellOrdinal(romanValue)];
   }
-  const units = /\d ?°?$/.test(before) ? expandUnit(text) : [];
-  return [...expandAbbreviation(text), ...units, ...mergeFirstVowel(context)];
+  return [
+    ...expandAbbreviation(text),
+    ...expandUnit(context),
+    ...expandLetter(text),
+    ...mergeFirstVowel(context),
+  ];
 }
 
 export const SPANISH_RULES: LanguageRules = {
@@ -77,6 +108,9 @@ export const SPANISH_RULES: LanguageRules = {
   getSpellingKey: (word) => word,
   expandWord,
   contextRules: [
+    // This a merges with the one before it: "va a la" sounds like "va la".
+    { before: /[aá] $/, text: /^h?a$/, after: /^ (\p{L}{1,14})(?!\p{L})/u, templates: ['$1'] },
+    { before: /& ?$/, templates: ['y #'] },
     { after: /^\/h\b/, templates: ['# por hora'] },
     { text: /^a$/, after: /^\. ?c\b/, templates: ['antes de cristo'] },
     { text: /^d$/, after: /^\. ?c\b/, templates: ['después de cristo'] },

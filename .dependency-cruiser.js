@@ -1,7 +1,7 @@
 const TESTS = '/__tests__/';
 
 /** The interfaces that the rest of the app may import from app/services/. */
-const SERVICE_INTERFACES = '^app/services/([^/]+/)?[A-Z][A-Za-z]+\\.ts$';
+const SERVICE_INTERFACES = '/[A-Z][A-Za-z]+\\.ts$';
 
 const SERVICE_LIBRARIES = [
   '@react-native-async-storage/async-storage',

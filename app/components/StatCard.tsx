@@ -18,7 +18,9 @@ export function StatCard({ value, label, icon }: StatCardProps): ReactElement {
     <Card accessible style={[styles.card, { flexBasis }]}>
       <Row gap="xs">
         {icon}
-        <AppText variant="figure">{value}</AppText>
+        <AppText variant="figure" style={{ flexShrink: 1 }}>
+          {value}
+        </AppText>
       </Row>
       <AppText variant="caption" tone="secondaryText">
         {label}
@@ -32,7 +34,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
 
     paddingVertical: SPACING.md + 2,
-    paddingRight: 0,
+    paddingLeft: SPACING.md + 2,
+    paddingRight: SPACING.xs,
     gap: 0,
   },
 });

@@ -11,6 +11,7 @@ import {
   SPACING,
   useColors,
 } from '../design-system';
+import { getWordContext } from '../domain/coaching/findWordInSentence';
 import type { MissedWord } from '../domain/sessions/session';
 import { useModelVoice } from '../stores/useModelVoice';
 import { formatCount } from './labels';
@@ -78,6 +79,7 @@ export function WordChips({ words }: { words: readonly CountedWord[] }): ReactEl
         <WordSheet
           word={selectedWord.word}
           language={selectedWord.language}
+          wordContext={getWordContext(selectedWord)}
           onSpeak={(rate) => speakWord(selectedWord.word, selectedWord.language, rate)}
           onClose={() => setSelectedWord(null)}
         />

@@ -9,6 +9,7 @@ import {
   PillButton,
   Row,
 } from '../../design-system';
+import type { WordContext } from '../../domain/dictionary/types';
 import type { Language } from '../../domain/text/language';
 import { useWordLookup } from '../../stores/queries/dictionaryQueries';
 import { useSettings } from '../../stores/settingsStore';
@@ -21,6 +22,7 @@ const LONG_WORD_LENGTH = 11;
 interface WordSheetProps {
   word: string;
   language: Language;
+  wordContext: WordContext | undefined;
   onSpeak: (rate?: number) => void;
   onPlayFromHere?: () => void;
   onClose: () => void;
@@ -29,12 +31,13 @@ interface WordSheetProps {
 export function WordSheet({
   word,
   language,
+  wordContext,
   onSpeak,
   onPlayFromHere,
   onClose,
 }: WordSheetProps): ReactElement {
   const { accent } = useSettings().settings;
-  const query = useWordLookup(word, language);
+  const query = useWordLookup(word, language, wordContext);
   const lookup = query.data;
 
   return (

@@ -12,28 +12,14 @@ import {
   useColors,
 } from '../../design-system';
 import { findSoundTip } from '../../domain/coaching/findSoundTip';
+import { findWordInSentence, getWordContext } from '../../domain/coaching/findWordInSentence';
 import type { MissedWord } from '../../domain/sessions/session';
-import { findTokenRanges } from '../../domain/text/findTokenRanges';
-import type { CharRange } from '../../domain/text/types';
 import type { DrillPhase } from '../../stores/drill/createDrillStore';
 import { useWordLookup } from '../../stores/queries/dictionaryQueries';
 import { getFeedback } from './getFeedback';
 import { MarkedText } from './MarkedText';
 
 const LONG_WORD_LENGTH = 10;
-
-/** Returns the first occurrence of the word that covers whole tokens: "he", but not in "the". */
-function findWordInSentence({ word, sentence, language }: MissedWord): CharRange | null {
-  const tokens = findTokenRanges(sentence, language);
-  const firstToken = tokens.find(
-    ({ charStart }) =>
-      sentence.startsWith(word, charStart) &&
-      tokens.some(({ charEnd }) => charEnd === charStart + word.length),
-  );
-  return firstToken
-    ? { charStart: firstToken.charStart, charEnd: firstToken.charStart + word.length }
-    : null;
-}
 
 /** Before the first attempt, the tip is about what was heard during the reading. */
 function getHeardText(phase: DrillPhase, missedWord: MissedWord): string | null {
@@ -50,7 +36,7 @@ export function WordCoaching({ missedWord, phase }: WordCoachingProps): ReactEle
   const { word, sentence, language } = missedWord;
   const colors = useColors();
   const heardText = getHeardText(phase, missedWord);
-  const lookup = useWordLookup(word, language).data;
+  const lookup = useWordLookup(word, language, getWordContext(missedWord)).data;
   const heardIpa = useWordLookup(heardText, language).data?.ipa;
   const tip = lookup?.ipa && heardIpa ? findSoundTip(lookup.ipa, heardIpa, language) : null;
   const feedback = getFeedback(phase, heardText, tip);

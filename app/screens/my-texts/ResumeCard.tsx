@@ -13,6 +13,8 @@ import {
 } from '../../design-system';
 import { useProgressSummary } from '../../stores/queries/progressQueries';
 
+const TEXT_AND_PADDING_WIDTH = 212;
+
 interface ResumeCardProps {
   title: string;
   onPress: () => void;
@@ -20,7 +22,7 @@ interface ResumeCardProps {
 
 export function ResumeCard({ title, onPress }: ResumeCardProps): ReactElement {
   const streak = useProgressSummary().data?.currentStreak ?? 0;
-  const mascotSize = Math.min(128, useContentWidth() * 0.34);
+  const mascotSize = Math.max(0, Math.min(128, useContentWidth() - TEXT_AND_PADDING_WIDTH));
   return (
     <SurfaceView kind="brand" style={styles.card}>
       <Column isFlexible align="flex-start" gap="sm">

@@ -18,7 +18,7 @@ import {
 import { WEEKLY_SESSION_LIMIT } from '../../domain/premium/allowance';
 import type { ScreenProps } from '../../navigators/routes';
 import { useIsPremium } from '../../stores/premiumStore';
-import { ProductList } from './ProductList';
+import { formatPrice, ProductList } from './ProductList';
 import { usePaywall } from './usePaywall';
 
 const BENEFITS = [
@@ -98,7 +98,8 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
             onPress={() => paywall.runTransaction('restore')}
           />
           <AppText variant="caption" tone="secondaryText" isCentered>
-            Renews until you cancel in your store account.
+            {selectedProduct && `${formatPrice(selectedProduct)}. `}Renews until you cancel in your
+            store account.
           </AppText>
         </Column>
       </ScreenFooter>

@@ -29,6 +29,10 @@ interface ProductListProps {
   onSelect: (product: Product) => void;
 }
 
+export function formatPrice({ formattedPrice, period }: Product): string {
+  return `${formattedPrice} ${PERIOD_LABELS[period].unit}`;
+}
+
 /** Rounds down, so that the saving is never overstated. */
 function getSavingPercentage(yearly: Product | undefined, monthly: Product | undefined): number {
   return yearly && monthly ? Math.floor((1 - yearly.price / (monthly.price * 12)) * 100) : 0;
@@ -64,7 +68,7 @@ export function ProductList({ query, selectedProduct, onSelect }: ProductListPro
       {[yearly, monthly].map((product) => {
         if (!product) return null;
         const isSelected = product === selectedProduct;
-        const { title, unit } = PERIOD_LABELS[product.period];
+
         return (
           <Card
             key={product.id}
@@ -73,8 +77,8 @@ export function ProductList({ query, selectedProduct, onSelect }: ProductListPro
             <ListRow
               role="radio"
               aria-checked={isSelected}
-              title={title}
-              subtitle={`${product.formattedPrice} ${unit}`}
+              title={PERIOD_LABELS[product.period].title}
+              subtitle={formatPrice(product)}
               trailing={
                 <>
                   {product === yearly && saving > 0 && (

@@ -74,6 +74,7 @@ export function PracticeContent({
         <WordSheet
           word={sliceText(passage.text, openedWord)}
           language={passage.language}
+          wordContext={{ text: passage.text, charStart: openedWord.charStart }}
           onSpeak={(rate) => void practice.speakWord(sliceText(passage.text, openedWord), rate)}
           onPlayFromHere={isReading ? undefined : () => playFromWord(openedWord.charStart)}
           onClose={closeWord}

@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 
+import { useContentWidth } from '../../components/contentLayout';
 import { formatAccuracy } from '../../components/labels';
 import { MascotHeader } from '../../components/MascotHeader';
 import { AppText } from '../../design-system';
-import { getHeadline, isBestScore, type HeadlineFacts } from './getHeadline';
+import { getHeadline, isBestScore, isPerfect, type HeadlineFacts } from './getHeadline';
 import { useCountUp } from './useCountUp';
 
 function Accuracy({ accuracy }: { accuracy: number }): ReactElement {
   const shownAccuracy = useCountUp(accuracy);
+  // 100.0% must fit beside the mascot.
+  const fontSize = Math.min(52, useContentWidth() / 6.8);
   return (
     <AppText
       variant="display"
       role="heading"
       aria-label={`${formatAccuracy(accuracy)} accuracy`}
-      numberOfLines={1}
-      adjustsFontSizeToFit
       maxFontSizeMultiplier={1}
+      style={{ fontSize }}
     >
       {formatAccuracy(shownAccuracy)}
     </AppText>
@@ -29,7 +31,7 @@ interface ResultHeaderProps extends HeadlineFacts {
 
 export function ResultHeader({ title, isFresh, ...facts }: ResultHeaderProps): ReactElement {
   return (
-    <MascotHeader isCelebrating={isFresh && (isBestScore(facts) || facts.accuracy === 100)}>
+    <MascotHeader isCelebrating={isFresh && (isBestScore(facts) || isPerfect(facts))}>
       <AppText
         variant="overline"
         tone="secondaryText"

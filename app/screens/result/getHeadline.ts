@@ -13,11 +13,16 @@ export function isBestScore({
   return bestAccuracy !== null && accuracy > bestAccuracy;
 }
 
+/** Accuracy is not enough: one miss in 2,000 words rounds to 100.0%. */
+export function isPerfect({ missedCount, unreachedCount }: HeadlineFacts): boolean {
+  return missedCount + unreachedCount === 0;
+}
+
 /** Returns a sentence that is both encouraging and true of the score. */
 export function getHeadline(facts: HeadlineFacts): string {
   const { accuracy, missedCount, unreachedCount } = facts;
   if (isBestScore(facts)) return 'Your best yet!';
-  if (accuracy === 100) return 'Every word right!';
+  if (isPerfect(facts)) return 'Every word right!';
   if (accuracy >= 90) return 'Nearly every word!';
   if (missedCount === 0 && unreachedCount > 0) return 'No slips so far!';
   if (accuracy >= 70) return 'Most words right!';

@@ -7,12 +7,15 @@ export interface MarkedSpan {
   trailingText: string;
 }
 
+const OPENING_PUNCTUATION_PATTERN = /[\p{Ps}\p{Pi}¿¡]{0,4}$/u;
 const CLOSING_PUNCTUATION_PATTERN = /^[^\p{L}\p{N}\s]*/u;
 
 /** Joins consecutive tokens of one status, so that a long passage needs few text nodes. */
 export function getMarkedSpans(text: string, wordResults: readonly WordResult[]): MarkedSpan[] {
   const spans: MarkedSpan[] = [];
-  let spanStart = wordResults[0]?.charStart;
+  let spanStart: number | undefined = text
+    .slice(0, wordResults[0]?.charStart)
+    .search(OPENING_PUNCTUATION_PATTERN);
   for (const [index, { status, charEnd }] of wordResults.entries()) {
     const nextResult = wordResults[index + 1];
     if (nextResult?.status === status) continue;

@@ -1,18 +1,22 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { PronunciationTable, WordLookup } from '../../domain/dictionary/types';
+import type { PronunciationTable, WordContext, WordLookup } from '../../domain/dictionary/types';
 import type { Language } from '../../domain/text/language';
 import { useAppContext } from '../AppContext';
 import { loadPronunciations } from '../loadPronunciations';
 import { useSettings } from '../settingsStore';
 
 /** The query is disabled while `word` is null. */
-export function useWordLookup(word: string | null, language: Language): UseQueryResult<WordLookup> {
+export function useWordLookup(
+  word: string | null,
+  language: Language,
+  wordContext?: WordContext,
+): UseQueryResult<WordLookup> {
   const { dictionary } = useAppContext().services;
   const { accent } = useSettings().settings;
   return useQuery({
-    queryKey: ['word', word, language, accent],
-    queryFn: () => dictionary.lookUpWord(word ?? '', language, accent),
+    queryKey: ['word', word, language, accent, wordContext],
+    queryFn: () => dictionary.lookUpWord(word ?? '', language, accent, wordContext),
     enabled: word !== null,
   });
 }

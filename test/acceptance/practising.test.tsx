@@ -14,8 +14,9 @@ import {
   openPhotoPassage,
 } from '../harness/practiceHelpers';
 import { advanceTime } from '../harness/renderApp';
+import { reopenApp } from '../harness/reopenApp';
 import { countRows } from '../harness/seedData';
-import { longPress, press, sayWords, switchAppAndReturn } from '../harness/userActions';
+import { longPress, press, sayWords } from '../harness/userActions';
 import { nativeSynthesizer } from '../native/expoSpeech';
 import { nativeRecognizer } from '../native/expoSpeechRecognition';
 
@@ -158,7 +159,7 @@ describe('with the device adapters', () => {
   test('ends the session and closes the microphone when the app goes to the background', async () => {
     await emitPartial('the cat sat');
 
-    await switchAppAndReturn();
+    await reopenApp();
 
     expect(getAccuracyHeading('30.0%')).toBeOnTheScreen();
     expect(nativeRecognizer.isMicrophoneOpen).toBe(false);

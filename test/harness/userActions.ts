@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { setAppState } from '../native/appState';
 import { advanceTime } from './renderApp';
 
 export async function press(name, role = 'button') {
@@ -43,11 +42,6 @@ export async function pressTwice(name) {
     fireEvent.press(button);
     fireEvent.press(button);
   });
-}
-
-export async function switchAppAndReturn() {
-  await advanceTime(0, () => setAppState('background'));
-  await advanceTime(0, () => setAppState('active'));
 }
 
 export async function chooseSource(source) {

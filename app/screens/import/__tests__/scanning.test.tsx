@@ -5,14 +5,9 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { createTestDevice } from '../../../../test/harness/createTestDevice';
 import { setPageText } from '../../../../test/harness/practiceHelpers';
 import { advanceTime, relaunchAfterCrash, renderApp } from '../../../../test/harness/renderApp';
+import { reopenApp } from '../../../../test/harness/reopenApp';
 import { countRows } from '../../../../test/harness/seedData';
-import {
-  chooseSource,
-  press,
-  scanPage,
-  switchAppAndReturn,
-  typeText,
-} from '../../../../test/harness/userActions';
+import { chooseSource, press, scanPage, typeText } from '../../../../test/harness/userActions';
 
 let device;
 beforeEach(async () => {
@@ -48,7 +43,7 @@ test.each([
 
   await press('Open Settings');
   device.imageSource.outcome = 'picked';
-  await switchAppAndReturn();
+  await reopenApp();
 
   expect(getHeading('Frame your page')).toBeOnTheScreen();
 });

@@ -9,12 +9,8 @@ import {
   openPassage,
 } from '../../../../test/harness/practiceHelpers';
 import { advanceTime } from '../../../../test/harness/renderApp';
-import {
-  longPress,
-  press,
-  sayWords,
-  switchAppAndReturn,
-} from '../../../../test/harness/userActions';
+import { reopenApp } from '../../../../test/harness/reopenApp';
+import { longPress, press, sayWords } from '../../../../test/harness/userActions';
 
 async function playUntil(charIndex, passage = {}) {
   const device = await openPassage(passage);
@@ -94,7 +90,7 @@ test('continues from the current word at a new rate', async () => {
 
 test.each([
   ['the learner leaves', () => press('Back')],
-  ['the app goes to the background', switchAppAndReturn],
+  ['the app goes to the background', reopenApp],
   ['a reading starts', () => press('Read')],
 ])('silences the voice when %s', async (_event, triggerEvent) => {
   const device = await playUntil(4);

@@ -7,14 +7,9 @@ import {
   setStorageFull,
 } from '../../../../test/harness/practiceHelpers';
 import { advanceTime, relaunchAfterCrash } from '../../../../test/harness/renderApp';
+import { reopenApp } from '../../../../test/harness/reopenApp';
 import { countRows, grantPremium } from '../../../../test/harness/seedData';
-import {
-  press,
-  pressTwice,
-  readAloud,
-  sayWords,
-  switchAppAndReturn,
-} from '../../../../test/harness/userActions';
+import { press, pressTwice, readAloud, sayWords } from '../../../../test/harness/userActions';
 
 const UNAVAILABLE_MESSAGE = "Speech recognition for this language isn't available on this device";
 
@@ -66,7 +61,7 @@ test('disables Read until the permission is granted in Settings', async () => {
 
   await press('Open Settings');
   device.recognizer.permission = 'granted';
-  await switchAppAndReturn();
+  await reopenApp();
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   expect(getReadButton()).toBeEnabled();

@@ -1,7 +1,7 @@
-import { diffChars, type Change } from 'diff';
+import { diffWordsWithSpace, type Change } from 'diff';
 
 /** Bounds the diff's running time, which is quadratic in the number of edits. */
-const MAXIMUM_EDIT_LENGTH = 3_000;
+const MAXIMUM_EDIT_LENGTH = 1_500;
 
 function getCommonLength(maximumLength: number, isEqualAt: (offset: number) => boolean): number {
   let length = 0;
@@ -24,17 +24,19 @@ function getCommonEnds(first: string, second: string): [prefix: number, suffix: 
 }
 
 /**
- * Returns the offset in the edited text that corresponds to `baseOffset`. Text that was inserted
- * exactly there follows the result.
+ * Returns the offset in the edited text that corresponds to `baseOffset`. Text that was typed
+ * exactly there stays with its line: it follows the start of a line, and precedes any other offset.
  */
-function mapOffset(edits: readonly Change[], baseOffset: number): number {
+function mapOffset(baseText: string, edits: readonly Change[], baseOffset: number): number {
+  const isLineStart = baseOffset < baseText.length && (baseText[baseOffset - 1] ?? '\n') === '\n';
   let baseIndex = 0;
   let editedIndex = 0;
   for (const { added, removed, value } of edits) {
-    if (baseIndex >= baseOffset) break;
+    if (baseIndex === baseOffset && (isLineStart || !added)) break;
     const length = added ? value.length : Math.min(value.length, baseOffset - baseIndex);
     if (!added) baseIndex += length;
     if (!removed) editedIndex += length;
+    if (length < value.length) break;
   }
   return editedIndex;
 }
@@ -49,17 +51,13 @@ export function mergeTextChange(
   changedText: string,
   editedText: string,
 ): string | null {
-  const edits = diffChars(baseText, editedText, { maxEditLength: MAXIMUM_EDIT_LENGTH });
+  const edits = diffWordsWithSpace(baseText, editedText, { maxEditLength: MAXIMUM_EDIT_LENGTH });
   if (!edits) return null;
 
   const [prefixLength, suffixLength] = getCommonEnds(baseText, changedText);
-  const baseEnd = baseText.length - suffixLength;
-  // What the learner typed at the very end stays before an appended page.
-  const start =
-    prefixLength === baseText.length ? editedText.length : mapOffset(edits, prefixLength);
   return (
-    editedText.slice(0, start) +
+    editedText.slice(0, mapOffset(baseText, edits, prefixLength)) +
     changedText.slice(prefixLength, changedText.length - suffixLength) +
-    editedText.slice(Math.max(start, mapOffset(edits, baseEnd)))
+    editedText.slice(mapOffset(baseText, edits, baseText.length - suffixLength))
   );
 }

@@ -21,9 +21,10 @@ export async function insertRows(
 ): Promise<void> {
   if (rows[0] === undefined) return;
   const columns = Object.keys(rows[0]);
-  const values = columns.map((column) => `value ->> '${column}'`);
+  const values = columns.map((_column, index) => `value ->> ${index}`);
+  const tuples = rows.map((row) => columns.map((column): unknown => Reflect.get(row, column)));
   await executor.runStatement(
     `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`,
-    [JSON.stringify(rows)],
+    [JSON.stringify(tuples)],
   );
 }

@@ -12,19 +12,25 @@ export type FormIndex = Map<string, DictionaryEntry[]>;
  */
 const VERB_FORM_RANK_FACTOR = 7;
 const OTHER_FORM_RANK_FACTOR = 2;
+const RARE_FORM_RANK_FACTOR = 40;
 
-/**
- * `entries` is in falling frequency. `getInflections` need not return the headword itself.
- * `likeliestHeadwords` corrects the order for frequent forms that ranks alone get wrong.
- */
+interface FormIndexOptions {
+  /** Corrects the order for frequent forms that ranks alone get wrong. */
+  likeliestHeadwords?: ReadonlyMap<string, readonly string[]>;
+  /** Returns whether `key` is a form of `entry` that should yield to other words. */
+  isRareForm?: (key: string, entry: DictionaryEntry) => boolean;
+}
+
+/** `entries` is in falling frequency. `getInflections` need not return the headword itself. */
 export function createFormIndex(
   entries: readonly DictionaryEntry[],
   getInflections: (entry: DictionaryEntry) => readonly string[],
-  likeliestHeadwords?: ReadonlyMap<string, readonly string[]>,
+  { likeliestHeadwords, isRareForm }: FormIndexOptions = {},
 ): FormIndex {
   function getRank(key: string, entry: DictionaryEntry, entryRank: number): number {
     if (likeliestHeadwords?.get(key)?.includes(entry.headword)) return 0;
     if (key === getLookupKey(entry.headword)) return entryRank;
+    if (isRareForm?.(key, entry)) return entryRank * RARE_FORM_RANK_FACTOR;
     return entryRank * (isVerb(entry) ? VERB_FORM_RANK_FACTOR : OTHER_FORM_RANK_FACTOR);
   }
 

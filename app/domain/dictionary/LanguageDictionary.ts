@@ -1,4 +1,5 @@
 import type { Accent } from '../text/language';
+import type { WordClass } from './predictWordClass';
 import type { ShardedTable } from './shardedTable';
 import type { PronunciationTable, RubyAnnotation, WordLookup } from './types';
 
@@ -13,6 +14,8 @@ export interface LookupOptions {
   accent: Accent;
   /** The pinyin or furigana of the word in its context, by offset in the word. May be empty. */
   annotations: readonly RubyAnnotation[];
+  /** The class that the preceding words call for, if any. */
+  wordClass: WordClass | null;
 }
 
 /** The run-time half of one language. Its assets come from the builder in scripts/dictionary. */

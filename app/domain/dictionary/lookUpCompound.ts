@@ -1,18 +1,11 @@
 import { getLookupKey } from './getLookupKey';
+import type { WordClass } from './predictWordClass';
+import { removeDuplicateEntries } from './removeDuplicates';
+import { sortByWordClass } from './sortByWordClass';
 import type { DictionaryEntry, WordLookup } from './types';
 
 export type FormLookup = Omit<WordLookup, 'reading'>;
 type LookUpForm = (lookupKey: string) => Promise<FormLookup>;
-
-export function removeDuplicateEntries(entries: readonly DictionaryEntry[]): DictionaryEntry[] {
-  return entries.filter(
-    ({ headword, partOfSpeech }, index) =>
-      index ===
-      entries.findIndex(
-        (entry) => entry.headword === headword && entry.partOfSpeech === partOfSpeech,
-      ),
-  );
-}
 
 /** A word printed in lower case is not a name or an acronym, unless it has no other entry. */
 function filterByCase(
@@ -33,10 +26,18 @@ async function lookUpPart(part: string, lookUpForm: LookUpForm): Promise<FormLoo
  * Looks up `word` whole. A hyphenated compound that is no headword, such as "twenty-six", gives
  * the entries of its parts in order, and their IPA separated by spaces.
  */
-export async function lookUpCompound(word: string, lookUpForm: LookUpForm): Promise<WordLookup> {
+export async function lookUpCompound(
+  word: string,
+  wordClass: WordClass | null,
+  lookUpForm: LookUpForm,
+): Promise<WordLookup> {
   const wholeLookup = await lookUpPart(word, lookUpForm);
   if (wholeLookup.entries.length > 0 || !word.includes('-')) {
-    return { ...wholeLookup, reading: null };
+    return {
+      ipa: wholeLookup.ipa,
+      reading: null,
+      entries: sortByWordClass(wholeLookup.entries, wordClass),
+    };
   }
   const lookups = await Promise.all(word.split('-').map((part) => lookUpPart(part, lookUpForm)));
   const ipas = lookups.map(({ ipa }) => ipa);

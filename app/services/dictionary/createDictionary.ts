@@ -2,6 +2,7 @@ import { findWordAnnotations } from '../../domain/dictionary/findWordAnnotations
 import type { AssetReader } from '../../domain/dictionary/LanguageDictionary';
 import { LANGUAGE_DICTIONARIES } from '../../domain/dictionary/languageDictionaries';
 import { normalizeSpelling } from '../../domain/dictionary/normalizeSpelling';
+import { predictWordClass } from '../../domain/dictionary/predictWordClass';
 import { findShardName, type ShardedTable } from '../../domain/dictionary/shardedTable';
 import type { PronunciationTable } from '../../domain/dictionary/types';
 import { isCharacterLanguage } from '../../domain/text/language';
@@ -48,7 +49,12 @@ export function createDictionary(readAsset: ReadAsset): Dictionary {
       context && isCharacterLanguage(language)
         ? findWordAnnotations(word, context, await loadPronunciations(language))
         : [];
-    return LANGUAGE_DICTIONARIES[language].lookUpWord(word, assets, { accent, annotations });
+    const wordClass = context ? predictWordClass(context, language) : null;
+    return LANGUAGE_DICTIONARIES[language].lookUpWord(word, assets, {
+      accent,
+      annotations,
+      wordClass,
+    });
   };
 
   return { lookUpWord, loadPronunciations };

@@ -7,6 +7,18 @@ test.each([
   ['en', 'are', 'verb', /to have a certain quality/],
   ['en', 'he', 'pronoun', /man|boy/],
   ['en', 'pain', 'noun', /hurt/],
+  ['en', 'ass', 'noun', /donkey/],
+  ['en', 'screw', 'noun', /metal pin/],
+  ['en', 'color', 'noun', /^red, blue/],
+  ['en', 'scanner', 'noun', /device/],
+  ['en', 'carriage', 'noun', /vehicle/],
+  ['en', 'founder', 'noun', /person who founds/],
+  ['fr', 'la', 'determiner', /feminine/],
+  ['fr', 'élèves', 'noun', /pupil/],
+  ['fr', 'reine', 'noun', /^queen/],
+  ['ko', '물을', 'noun', /^water/],
+  ['ja', 'おたまじゃくし', 'noun', /^tadpole/],
+  ['zh', '游', 'verb', /^to swim/],
   ['fr', 'pain', 'noun', /^bread/],
   ['es', 'fue', 'verb', /^to be/],
   ['ja', '行く', 'verb', /^to go/],
@@ -57,6 +69,17 @@ test.each(
     ['zzqx', '', '-', '__proto__', '42'].map((word) => [language, word]),
   ),
 )('has no %s entry for %j', async (language, word) => {
+  const { entries } = await dictionary.lookUpWord(word, language, 'uk');
+
+  expect(entries).toEqual([]);
+});
+
+test.each([
+  ['en', 'pimp'],
+  ['en', 'condom'],
+  ['zh', '色情'],
+  ['ja', '売春'],
+])('has no entry for the adult %s word %s', async (language, word) => {
   const { entries } = await dictionary.lookUpWord(word, language, 'uk');
 
   expect(entries).toEqual([]);

@@ -49,3 +49,16 @@ test.each([
 
   expect(ipa).toBe(expectedIpa);
 });
+
+test.each([
+  ['en', 'us', 'new', 'nuː'],
+  ['en', 'us', 'knew', 'nuː'],
+  ['en', 'us', 'news', 'nuːz'],
+  ['en', 'us', 'menu', 'ˈmenjuː'],
+  ['en', 'uk', 'during', 'ˈdjʊərɪŋ'],
+  ['fr', 'uk', 'votre', 'vɔtʁ'],
+  ['fr', 'uk', 'vôtre', 'votʁ'],
+  ['fr', 'uk', 'client', 'klijɑ̃'],
+])('gives the usual %s (%s) pronunciation of %s', async (language, accent, word, expectedIpa) => {
+  expect((await dictionary.lookUpWord(word, language, accent)).ipa).toBe(expectedIpa);
+});

@@ -3,6 +3,7 @@ import {
   CHINESE_LEXICON_ASSET,
   type StoredChineseEntry,
 } from '../../../app/domain/dictionary/chinese/chineseAssets';
+import { removeDuplicateMeanings } from '../../../app/domain/dictionary/removeDuplicates';
 import { createShards } from '../createShards';
 import type { AssetContents } from '../writeAssets';
 import { buildChineseLexicon } from './buildChineseLexicon';
@@ -16,12 +17,10 @@ const MAX_ENTRY_COUNT = 5;
 function selectShownWords(words: readonly ChineseWord[]): ChineseWord[] {
   const definedWords = words.filter((word) => word.definitions.length > 0);
   const everydayWords = definedWords.filter((word) => word.tier !== 'minor');
-  return (everydayWords.length > 0 ? everydayWords : definedWords)
-    .filter(
-      (word, index, all) =>
-        index === all.findIndex((other) => other.definitions[0] === word.definitions[0]),
-    )
-    .slice(0, MAX_ENTRY_COUNT);
+  return removeDuplicateMeanings(everydayWords.length > 0 ? everydayWords : definedWords).slice(
+    0,
+    MAX_ENTRY_COUNT,
+  );
 }
 
 function storeWord(spelling: string, word: ChineseWord): StoredChineseEntry {

@@ -1,4 +1,4 @@
-import { isSuitableSense } from '../segmentation/isSuitableSense';
+import { selectSuitableSenses } from '../selectSuitableSenses';
 
 const MAX_SENSE_COUNT = 3;
 const MAX_SYNONYM_COUNT = 3;
@@ -6,7 +6,7 @@ const MAX_SENSE_LENGTH = 90;
 const NOTE_PATTERN =
   /^(?:\([^)]*\) )*(?:CL:|(?:[\w-]+ ){0,2}(?:variant of|pr\.)|see |also written|same as|used in (?:\S+\[|(?:\w+ )?names)|abbr\. (?:for|of|to) \S+$|Kangxi radical)/i;
 const MINOR_LABEL_PATTERN =
-  /\((?:[^)]*[ ,])?(?:literary|old|archaic|classical|dialect|slang|Cantonese|Buddhism|TCM|neologism)\b[^)]*\)/;
+  /\((?:[^)]*[ ,])?(?:literary|old|archaic|classical|dialect|slang|Cantonese|Buddhism|TCM|neologism|poker|mahjong)\b[^)]*\)/;
 const LABEL_PATTERN =
   /\((?:bound form|idiom|coll\.|fig\.|lit\.|loanword|literary|pronoun|adjective|verb|noun|adverb|Tw|PRC|onom\.)\)/g;
 /** A parenthesis that cites Chinese characters, pinyin or a classifier. */
@@ -30,6 +30,7 @@ function cleanSense(sense: string): string {
       .replace(CITATION_PATTERN, '')
       .replace(REFERENCE_PATTERN, '')
       .replace(LABEL_PATTERN, '')
+      .replace(/\(lit\. and fig\.\)/g, '')
       .replace(/\blit\. /g, 'literally, ')
       .replace(/\bfig\. /g, '')
       .replace(/\bsb\b/g, 'someone')
@@ -47,8 +48,9 @@ export function isMinorSense(sense: string): boolean {
 
 /** Returns up to three definitions without CC-CEDICT's notation, preferring everyday senses. */
 export function cleanCedictSenses(senses: readonly string[]): string[] {
-  const usableSenses = senses.filter(
-    (sense) => !NOTE_PATTERN.test(sense) && isSuitableSense(sense),
+  const usableSenses = selectSuitableSenses(
+    senses.filter((sense) => !NOTE_PATTERN.test(sense)),
+    (sense) => sense,
   );
   const everydaySenses = usableSenses.filter((sense) => !isMinorSense(sense));
   return (everydaySenses.length > 0 ? everydaySenses : usableSenses)

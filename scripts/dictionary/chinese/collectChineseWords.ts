@@ -23,6 +23,7 @@ const MIN_GLOSSARY_FREQUENCY = 300;
 const MIN_NAME_FREQUENCY = 40;
 const MIN_LONG_WORD_FREQUENCY = 4;
 const TIER_RANKS = { everyday: 100_000, minor: 200_000 };
+const QUANTITY_PATTERN = /^[二两三四五六七八九十][条张只个本块件位把头]$/;
 /** Characters that Hong Kong and older books print in place of CC-CEDICT's Traditional ones. */
 const REGIONAL_VARIANTS = ['裡裏', '為爲', '著着', '臺台', '麼麽', '線綫', '眾衆', '吃喫', '床牀'];
 
@@ -63,6 +64,8 @@ function isSameReading(word: ChineseWord, entry: CedictEntry): boolean {
 function isRareWord({ simplified, isName }: CedictEntry, jiebaWord?: JiebaWord): boolean {
   const frequency = jiebaWord?.frequency ?? 0;
   if (simplified.length === 1) return false;
+  // jieba counts 四条 as a number with its counter, but CC-CEDICT has only the poker hand.
+  if (jiebaWord?.tag === 'm' && QUANTITY_PATTERN.test(simplified)) return true;
   if (isName && simplified.length > 2) return frequency < MIN_NAME_FREQUENCY;
   return frequency < (simplified.length > 3 ? MIN_LONG_WORD_FREQUENCY : 1);
 }

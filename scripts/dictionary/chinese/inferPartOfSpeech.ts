@@ -2,7 +2,7 @@ import type { PartOfSpeech } from '../../../app/domain/dictionary/types';
 import { findEnglishPartOfSpeech } from './findEnglishPartOfSpeech';
 import type { CedictEntry } from './readCedict';
 
-/** By the first letter of a jieba tag. Its noun and name tags are unreliable, and so the default. */
+/** By the first letter of a jieba tag. Its noun, name, number and counter tags are unreliable. */
 const PARTS_OF_SPEECH_BY_TAG: Record<string, PartOfSpeech> = {
   a: 'adjective',
   b: 'adjective',
@@ -13,19 +13,20 @@ const PARTS_OF_SPEECH_BY_TAG: Record<string, PartOfSpeech> = {
   o: 'interjection',
   i: 'phrase',
   l: 'phrase',
-  m: 'number',
   p: 'preposition',
-  q: 'counter',
   r: 'pronoun',
   u: 'particle',
   y: 'particle',
 };
+
+const NUMERAL_PATTERN = /^第?[零一二两三四五六七八九十百千万亿几多]+$/;
 
 /** jieba has one tag for all readings of a word, so the first definition takes precedence. */
 export function inferPartOfSpeech(entry: CedictEntry, jiebaTag = ''): PartOfSpeech {
   const definition = (entry.definitions[0] ?? '').replace(/^(?:\([^)]*\) )+/, '');
   if (entry.isName) return 'name';
   if (definition.startsWith('classifier')) return 'counter';
+  if (NUMERAL_PATTERN.test(entry.simplified) && jiebaTag === 'm') return 'number';
   if (/\bparticle (?:used|indicating|for|expressing)|(?:modal|final) particle/.test(definition)) {
     return 'particle';
   }

@@ -8,6 +8,7 @@ import { createSoundTable } from '../createSoundTable';
 import { readGlossary } from '../readGlossary';
 import { readWordList } from '../readWordList';
 import type { AssetContents } from '../writeAssets';
+import { addAmericanSpellings } from './addAmericanSpellings';
 import { createEnglishInflector } from './createEnglishInflector';
 import { createWordNetEntries } from './createWordNetEntries';
 import { getEnglishSoundKey } from './englishIpa';
@@ -16,13 +17,13 @@ import { refineFormEntries } from './refineFormEntries';
 import { transcribeEnglish } from './transcribeEnglish';
 
 export async function buildEnglishAssets(): Promise<AssetContents> {
-  const glossary = readGlossary('en');
   const cmuDictionary = await readCmuDictionary();
   const knownWords = new Set([
     ...readWordList('en', 'commonWords'),
     ...readWordList('en', 'wikipedia'),
     ...cmuDictionary.keys(),
   ]);
+  const glossary = addAmericanSpellings(readGlossary('en'), knownWords);
   const entries = [...glossary, ...createWordNetEntries(knownWords, glossary)];
   const formIndex = createFormIndex(entries, createEnglishInflector(knownWords));
   const glossarySet = new Set(glossary);

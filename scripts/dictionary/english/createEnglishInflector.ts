@@ -3,7 +3,7 @@ import lemmatizer from 'wink-lemmatizer';
 import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
 import { normalizeToken } from '../../../app/domain/text/normalizeToken';
 import { groupValues } from '../groupValues';
-import { parseWordTable } from '../parseWordTable';
+import { parseWordTable } from '../../../app/domain/dictionary/parseWordTable';
 
 type Category = keyof typeof lemmatizer;
 

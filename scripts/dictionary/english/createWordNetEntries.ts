@@ -1,18 +1,19 @@
 import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
 import { groupValues } from '../groupValues';
+import { selectSuitableSenses } from '../selectSuitableSenses';
+import { rankWordNetSenses } from './rankWordNetSenses';
 import { readWordNet, type WordNetSense } from './readWordNet';
 
 const LEMMA_PATTERN = /^[a-z]{2,}(?:['-][a-z]+)*$/;
 /** Words whose everyday use is obscene, although WordNet marks few of their senses. */
 const OBSCENE_WORD_PATTERN =
-  /fuck|shit|^(?:cunt|piss|wank|nigg[ae]r?s?$|slut|whor(?:e|ish)|twat|dildo|blowjob|ars?se?holes?|bitch|fag(?:got)?$|boob|tits?$|titty|dick$|horny|arse$|bugger|bollock|porn)/;
+  /fuck|shit|^(?:cunt|piss|wank|nigg[ae]r?s?$|slut|whor(?:e|ish)|twat|dildo|blowjob|ars?se?holes?|bitch|fag(?:got)?$|boob|tits?$|titty|dick$|horny|arse$|bugger|bollock|porn|pussy|bastard|hooker|rap(?:e|ist)$)/;
 const MAX_DEFINITION_COUNT = 3;
 
 function selectSenses(senses: readonly WordNetSense[]): WordNetSense[] {
-  const acceptableSenses = senses.filter(({ isOffensive }) => !isOffensive);
-  if (acceptableSenses.length * 2 < senses.length) return [];
+  const suitableSenses = selectSuitableSenses(senses, ({ labeledGloss }) => labeledGloss);
   const personCount = senses.filter(({ isPerson }) => isPerson).length;
-  return acceptableSenses.filter(({ headword, isPerson, tagCount }) => {
+  return rankWordNetSenses(suitableSenses).filter(({ headword, isPerson, tagCount }) => {
     // Without corpus evidence, a two-letter word is a symbol, and a shared surname is ambiguous.
     const needsEvidence = headword.length <= 2 || (isPerson && personCount > 1);
     return tagCount > 0 || !needsEvidence;

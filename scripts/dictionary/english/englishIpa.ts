@@ -4,10 +4,10 @@ import {
 } from '../../../app/domain/dictionary/applyReplacements';
 import { formatIpa, type Phoneme } from '../../../app/domain/dictionary/formatIpa';
 import type { Accent } from '../../../app/domain/text/language';
-import { parseWordTable } from '../parseWordTable';
+import { parseWordTable } from '../../../app/domain/dictionary/parseWordTable';
 
 const ONSET_PATTERN =
-  /^(?:s?(?:[pk][rlwj]?|t[rwj]?)|[bdɡfθʃ]r|[bɡfs]l|[dɡθs]w|s[mnf]|[bɡfvmh]j|tʃ|dʒ|[^ŋ])$/;
+  /^(?:s?(?:[pk][rlwj]?|t[rwj]?)|[bdɡfθʃ]r|[bɡfs]l|[dɡθs]w|s[mnf]|[bdɡfvmh]j|tʃ|dʒ|[^ŋ])$/;
 const VOWEL_PATTERN = /^[aeiouæɑɒɔəɜɪʊʌ]/;
 const STRESS_MARKS = { '0': '', '1': 'ˈ', '2': 'ˌ' } as const;
 
@@ -37,7 +37,12 @@ const COMMON_RULES: readonly Replacement[] = [
   [/ʲ|\u0303/g, ''],
 ];
 const ESPEAK_RULES: Record<Accent, readonly Replacement[]> = {
-  uk: [...COMMON_RULES, [/(?<= )ɪ(?=$| [əɪ])/g, 'i']],
+  uk: [
+    ...COMMON_RULES,
+    [/(?<= )ɪ(?=$| [əɪ])/g, 'i'],
+    [/(?<= j [ˈˌ]?)ɔː/g, 'ʊə'],
+    [/^s ʌ b(?= [^ˈ]{0,4}ˈ)/, 's ə b'],
+  ],
   us: [...COMMON_RULES, [/ɜː/g, 'ɜː r'], [/r r/g, 'r']],
 };
 
@@ -62,7 +67,7 @@ function createPhoneme(symbol: string, stressMark: Phoneme['stressMark']): Phone
 function formatEnglishIpa(phonemes: readonly Phoneme[]): string {
   const ipa = formatIpa(phonemes, ONSET_PATTERN);
   if (!ipa.includes('ˈ')) return ipa.replace('ˌ', 'ˈ').replace(/ˌ/g, '');
-  return ipa.replace(/ˈ(?=.*ˈ)/g, 'ˌ').replace(/(?<=ˈ.*)ˌ/g, '');
+  return ipa.replace(/ˈ(?=.*ˈ)/g, 'ˌ').replace(/(?<=ˈ.*)ˌ|^ˌ(?=ɪ[mn]?ˈ)/g, '');
 }
 
 /** Converts a CMUdict pronunciation, such as "K AH1 L ER0", to IPA. */
@@ -73,7 +78,9 @@ export function convertArpabet(arpabet: string): string {
     const symbols = ARPABET_SYMBOLS.get(name)?.at(stress === '0' ? -1 : 0) ?? name.toLowerCase();
     return symbols.split('+').map((symbol) => createPhoneme(symbol, STRESS_MARKS[stress ?? '0']));
   });
-  return formatEnglishIpa(phonemes).replace(/iːr(?![aeiouæɑɔəɜɪʊʌ])/g, 'ɪr');
+  return formatEnglishIpa(phonemes)
+    .replace(/iːr(?![aeiouæɑɔəɜɪʊʌ])/g, 'ɪr')
+    .replace(/u$/, 'uː');
 }
 
 export function convertEspeakSymbols(symbols: readonly string[], accent: Accent): string {

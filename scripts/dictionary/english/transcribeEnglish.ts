@@ -2,7 +2,8 @@ import {
   applyReplacements,
   type Replacement,
 } from '../../../app/domain/dictionary/applyReplacements';
-import { parseWordTable } from '../parseWordTable';
+import { getAmericanSpelling } from '../../../app/domain/dictionary/english/getAmericanSpelling';
+import { parseWordTable } from '../../../app/domain/dictionary/parseWordTable';
 import { transcribeWords } from '../transcribeWords';
 import { convertEspeakSymbols } from './englishIpa';
 
@@ -12,26 +13,29 @@ export interface EnglishTranscriptions {
   us: Map<string, string[]>;
 }
 
-/** UK and US IPA where eSpeak reads a letter name, a regional form or the rarer homograph. */
+/** UK and US IPA where eSpeak reads a letter name, or a weak or regional form. */
 const IPA_OVERRIDES = parseWordTable(`
   a ə ə, the ðə ðə, than ðæn ðæn, one wʌn wʌn, ones wʌnz wʌnz, once wʌns wʌns, none nʌn nʌn,
   someone ˈsʌmwʌn ˈsʌmwʌn, anyone ˈeniwʌn ˈeniwʌn, everyone ˈevriwʌn ˈevriwʌn, year jɪə jɪr,
-  years jɪəz jɪrz, live lɪv lɪv, use juːz juːz, close kləʊz kloʊz, wind wɪnd wɪnd, maybe ˈmeɪbi ˈmeɪbi,
-  into ˈɪntuː ˈɪntuː, gonna ˈɡɒnə ˈɡɑːnə, yeah jeə jæ, ms mɪz mɪz`);
+  years jɪəz jɪrz, maybe ˈmeɪbi ˈmeɪbi,
+  into ˈɪntuː ˈɪntuː, gonna ˈɡɒnə ˈɡɑːnə, yeah jeə jæ, ms mɪz mɪz,
+  museum mjuˈziːəm mjuˈziːəm, museums mjuˈziːəmz mjuˈziːəmz`);
 
-const AMERICAN_SPELLING_RULES: readonly Replacement[] = [
-  [/(?<=[a-z]{2})our(?=$|s$|ed|ing|ite|ful|less|hood|abl|er|ly)/, 'or'],
-  [/(?<=[a-z]{3}[iy])s(?=(?:e[ds]?|ers?|ing|ations?)$)/, 'z'],
-  [/(?<=[bt])re(?=s?$)/, 'er'],
-  [/(?<=[a-z]{2}[ae])ll(?=ed$|ing$|[eo]rs?$|ous)/, 'l'],
-  [/(?<=fe|ce|te)nce(?=s?$)/, 'nse'],
-  [/ogue(?=s?$)/, 'og'],
-  [/mme(?=s?$)/, 'm'],
+/** These rules remove the regular differences between UK and US transcriptions. */
+const ACCENT_NEUTRALIZING_RULES: readonly Replacement[] = [
+  [/[əo]ʊ/g, 'O'],
+  [/ɒ/g, 'ɑ'],
+  [/(?<=[ɪeʊ])ə/g, ''],
+  // US speech usually has no j in new, tune and duty.
+  [/(?<=[tdnszlθ])j(?=[uʊ])/g, ''],
+  [/[ˌːr]/g, ''],
 ];
 
-/** Removes the regular differences between UK and US transcriptions from `ipa`. */
+/** Unlike the j of value and menu, this one is optional. */
+const STRESSED_YOD_PATTERN = /(?:^|[ˈˌ])s?[tdn]ˈ?j[uʊ]|[dn]ˈj[uʊ]/;
+
 function removeAccentFeatures(ipa: string): string {
-  return ipa.replace(/[əo]ʊ/g, 'O').replace(/ɒ/g, 'ɑ').replace(/[ˌːr]/g, '');
+  return applyReplacements(ipa, ACCENT_NEUTRALIZING_RULES);
 }
 
 /** CMUdict lists homographs alphabetically, so the one that agrees with `ukIpa` is moved first. */
@@ -39,7 +43,9 @@ function sortByAgreement(usIpas: readonly string[], ukIpa: string): string[] {
   const neutralUkIpa = removeAccentFeatures(ukIpa);
   const hasUkStress = (ipa: string): boolean => /^ˈ/.test(ipa) === /^ˈ/.test(ukIpa);
   const getScore = (ipa: string): number =>
-    Number(removeAccentFeatures(ipa) === neutralUkIpa) + Number(hasUkStress(ipa));
+    Number(removeAccentFeatures(ipa) === neutralUkIpa) +
+    Number(hasUkStress(ipa)) -
+    Number(STRESSED_YOD_PATTERN.test(ipa)) / 2;
   return [...usIpas].sort((first, second) => getScore(second) - getScore(first));
 }
 
@@ -55,7 +61,7 @@ export async function transcribeEnglish(
   cmuDictionary: ReadonlyMap<string, string[]>,
 ): Promise<EnglishTranscriptions> {
   const findCmuIpas = (word: string): string[] | undefined =>
-    cmuDictionary.get(word) ?? cmuDictionary.get(applyReplacements(word, AMERICAN_SPELLING_RULES));
+    cmuDictionary.get(word) ?? cmuDictionary.get(getAmericanSpelling(word));
   const ukSymbols = await transcribeWords(words, 'en-gb-x-rp');
   const usSymbols = await transcribeWords(
     words.filter((word) => !findCmuIpas(word)),

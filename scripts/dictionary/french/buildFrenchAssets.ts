@@ -8,12 +8,13 @@ import { createFormAssets } from '../createFormAssets';
 import { createFormIndex } from '../createFormIndex';
 import { createSoundTable } from '../createSoundTable';
 import { groupValues } from '../groupValues';
-import { parseWordTable } from '../parseWordTable';
+import { parseWordTable } from '../../../app/domain/dictionary/parseWordTable';
 import { readGlossary } from '../readGlossary';
 import { readWordList } from '../readWordList';
 import type { AssetContents } from '../writeAssets';
 import { getFrenchSoundKey } from './frenchIpa';
 import { getFrenchInflections } from './getFrenchInflections';
+import { isRareFrenchForm } from './isRareFrenchForm';
 import { type LefffForm, readLefff } from './readLefff';
 import { transcribeFrench } from './transcribeFrench';
 
@@ -22,7 +23,7 @@ const WORD_PATTERN = /^[a-zàâäçéèêëîïôöùûüÿ]{2,}$/;
 const COMMON_VERB_FEATURES_PATTERN = /^(?:W|Kms|[PI]S?1?3s|PS?3p)$/;
 const LIKELIEST_HEADWORDS = parseWordTable(`
   but but, voie voie, lit lit, bois bois, cours cours, partie partie, sortie sortie, entrée entrée,
-  sorte sorte, marché marché, chérie chéri, secondes seconde, fait faire, tiens tenir`);
+  sorte sorte, marché marché, chérie chéri, secondes seconde, fait faire, tiens tenir, vit vivre, règle règle`);
 
 /** Returns the words beyond the glossary that a passage or a transcript is likely to contain. */
 function listCommonWords(lefff: ReadonlyMap<string, readonly LefffForm[]>): string[] {
@@ -46,11 +47,10 @@ function listCommonWords(lefff: ReadonlyMap<string, readonly LefffForm[]>): stri
 export async function buildFrenchAssets(): Promise<AssetContents> {
   const entries = readGlossary('fr');
   const lefff = readLefff();
-  const formIndex = createFormIndex(
-    entries,
-    (entry) => getFrenchInflections(entry, lefff),
-    LIKELIEST_HEADWORDS,
-  );
+  const formIndex = createFormIndex(entries, (entry) => getFrenchInflections(entry, lefff), {
+    likeliestHeadwords: LIKELIEST_HEADWORDS,
+    isRareForm: (key, entry) => isRareFrenchForm(key, entry, lefff),
+  });
   const transcriptions = await transcribeFrench(
     [...new Set([...formIndex.keys(), ...listCommonWords(lefff)])],
     groupValues([...lefff.values()].flat().map((form) => [form.key, form])),

@@ -31,6 +31,7 @@ const NOTATION_RULES: readonly Replacement[] = [
   [/yi/g, 'ɥi'],
   [new RegExp(`(?<![bdfɡkptv][lʁ])y(?=${VOWEL})`, 'g'), 'ɥ'],
   [new RegExp(`(?<![bdfɡkptv][lʁ]|ɥ)i(?=${VOWEL})`, 'g'), 'j'],
+  [new RegExp(`(?<=[bdfɡkptv][lʁ]i)(?=${VOWEL})`, 'g'), 'j'],
   [/ɔ(?=z?$)/, 'o'],
   [/o(?=ʁ$)/, 'ɔ'],
   [/ø(?=(?:[ʁlnfvj]|[bp]l)(?:mɑ̃)?$)/, 'œ'],
@@ -49,15 +50,22 @@ const SOUND_KEY_RULES: readonly Replacement[] = [
   [/œ(?=.*[aeiouyøœɔɛAOEU])/g, 'ø'],
 ];
 
+/** eSpeak often has o for ɔ, which a plain letter o has everywhere but at the end or before z. */
+const OPEN_O_PATTERN = /o(?!z|$|(?:sj)?ɔ̃)/g;
+const CLOSE_O_SPELLING_PATTERN = /au|ô|oo|oa|^(?:gross|foss|zon|dossi)|[^n]ome|[lz]ones?$/;
+
 export function isTranscribedAsEnglish(symbols: readonly string[]): boolean {
   return symbols.includes('(en)');
 }
 
 /** Converts eSpeak's symbols to the notation of French dictionaries, which mark no stress. */
-export function convertFrenchSymbols(symbols: readonly string[]): string {
+export function convertFrenchSymbols(symbols: readonly string[], spelling: string): string {
   const ipa = symbols.join('').replace(/[ˈˌ]/g, '');
   const frenchIpa = isTranscribedAsEnglish(symbols) ? applyReplacements(ipa, LOANWORD_RULES) : ipa;
-  return applyReplacements(frenchIpa, NOTATION_RULES);
+  const notatedIpa = applyReplacements(frenchIpa, NOTATION_RULES);
+  return CLOSE_O_SPELLING_PATTERN.test(spelling)
+    ? notatedIpa
+    : notatedIpa.replace(OPEN_O_PATTERN, 'ɔ');
 }
 
 /** Returns `ipa` with one character per phoneme. */

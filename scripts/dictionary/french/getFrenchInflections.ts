@@ -27,6 +27,8 @@ export function getFrenchInflections(
   const lemma = getLookupKey(headword);
   const lemmaForms = lefff.get(lemma) ?? [];
   const forms = lemmaForms.filter((form) => form.partOfSpeech === partOfSpeech);
+  // "La" and "les" have entries of their own.
+  if (lemma === 'le') return ["l'"];
   if (partOfSpeech === 'determiner' || partOfSpeech === 'pronoun') {
     // Lefff gives unrelated words one lemma, such as "mes" and "son".
     return forms.map(({ key }) => key).filter((key) => key.startsWith(lemma.slice(0, -1)));

@@ -1,4 +1,4 @@
-import { parseWordTable } from '../parseWordTable';
+import { parseWordTable } from '../../../app/domain/dictionary/parseWordTable';
 import { transcribeWords } from '../transcribeWords';
 import { convertFrenchSymbols, isTranscribedAsEnglish } from './frenchIpa';
 import type { LefffForm } from './readLefff';
@@ -9,7 +9,7 @@ const IPA_OVERRIDES = parseWordTable(`
   tes te tɛ, sais sɛ se, sait sɛ se, vais vɛ ve, y i, as a as, fils fis fil, plus ply plys,
   tous tus tu, os ɔs o, sens sɑ̃s sɑ̃, six sis si, dix dis di, huit ɥit ɥi, bus bys by, vis vi vis,
   but byt by, fier fjɛʁ fje, lis li lis, août ut u, dos do, maths mat, pays pei, quelque kɛlk,
-  quelques kɛlk, oeufs ø, boeufs bø, mme madam, mlle madmwazɛl, dr dɔktœʁ`);
+  quelques kɛlk, oeufs ø, boeufs bø, mme madam, mlle madmwazɛl, dr dɔktœʁ, oignon ɔɲɔ̃, oignons ɔɲɔ̃`);
 
 /** The -ent of a third-person plural is silent, which eSpeak cannot tell from spelling alone. */
 function findSpokenSpellings(key: string, forms: readonly LefffForm[]): string[] {
@@ -42,7 +42,7 @@ export async function transcribeFrench(
     const wordSymbols = symbols.get(spelling) ?? [];
     const retry =
       isTranscribedAsEnglish(wordSymbols) && respelledSymbols.get(respellAsFrench(spelling));
-    return convertFrenchSymbols(retry || wordSymbols);
+    return convertFrenchSymbols(retry || wordSymbols, spelling);
   }
   return new Map(
     Array.from(spellings, ([key, keySpellings]) => [

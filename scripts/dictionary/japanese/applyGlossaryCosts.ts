@@ -37,6 +37,16 @@ function adjustCost(entry: IpadicEntry, glossaryReadings: readonly GlossaryReadi
   return spelling.length > 1 ? Math.min(cost, GLOSSARY_WORD_COST) : cost;
 }
 
+/** After の or a verb, IPADIC has only the literary のち for 後. The glossary's あと replaces it. */
+function correctDependentReading(
+  entry: IpadicEntry,
+  glossaryReadings: readonly GlossaryReading[],
+): IpadicEntry {
+  const usualReading = glossaryReadings.find(({ isAffix }) => !isAffix);
+  if (!usualReading || !entry.tag.startsWith('名詞,非自立,副詞可能')) return entry;
+  return { ...entry, reading: usualReading.reading };
+}
+
 /**
  * Shifts IPADIC's costs, which come from newspapers, towards the glossary's words and readings:
  * 日本 is にほん before にっぽん, and 間 is あいだ before ま.
@@ -74,6 +84,7 @@ export function applyGlossaryCosts(
     }
     const isListed = readings.some(({ reading }) => reading === entry.reading);
     if (isProperName(entry) && readings.length > 0 && !isListed) return [];
-    return { ...entry, cost: adjustCost(entry, readings) };
+    const correctedEntry = isListed ? entry : correctDependentReading(entry, readings);
+    return { ...correctedEntry, cost: adjustCost(correctedEntry, readings) };
   });
 }

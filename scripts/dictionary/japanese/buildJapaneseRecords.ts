@@ -5,6 +5,7 @@ import { convertToHiragana } from '../../../app/domain/dictionary/japanese/kana'
 import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
 import { groupValues } from '../groupValues';
 import { ALIAS_RANK_PENALTY, collectJmdictWords, type RankedEntry } from './collectJmdictWords';
+import { getKanaSpelling } from './getKanaSpelling';
 import { createGrammarIndex, type GrammarIndex } from './createGrammarIndex';
 import type { IpadicEntry } from './readIpadic';
 
@@ -52,7 +53,7 @@ export function buildJapaneseRecords(
     rank,
   }));
   const kanaEntries = glossaryEntries.map(({ entry, rank }) => ({
-    spelling: entry.reading ?? '',
+    spelling: getKanaSpelling(entry),
     entry,
     rank: rank + ALIAS_RANK_PENALTY,
   }));

@@ -5,6 +5,7 @@ import { findLeadingNumber } from '../../../app/domain/dictionary/japanese/numbe
 import { FALLBACK_COST } from '../../../app/domain/dictionary/segmentation/lexicon';
 import type { DictionaryEntry, PartOfSpeech } from '../../../app/domain/dictionary/types';
 import { GLOSSARY_WORD_COST } from './applyGlossaryCosts';
+import { getKanaSpelling } from './getKanaSpelling';
 import type { IpadicEntry } from './readIpadic';
 import { isCommonVariant } from './readJmdict';
 
@@ -43,7 +44,8 @@ function isQuantity(spelling: string): boolean {
 
 /** Returns the uninflected glossary words, also in the hiragana of children's books. */
 function listGlossaryWords(glossary: readonly DictionaryEntry[]): ExtraWord[] {
-  return glossary.flatMap(({ headword, reading, partOfSpeech }) => {
+  return glossary.flatMap((entry) => {
+    const { headword, reading, partOfSpeech } = entry;
     const tag = TAGS[partOfSpeech];
     const isInflected = partOfSpeech === 'adjective' && headword.endsWith('い');
     if (!tag || !reading || isInflected) return [];
@@ -52,7 +54,7 @@ function listGlossaryWords(glossary: readonly DictionaryEntry[]): ExtraWord[] {
     const isShortKana = (spelling: string): boolean => isKanaText(spelling) && spelling.length < 3;
     return [
       { ...word, cost: GLOSSARY_WORD_COST },
-      { ...word, spelling: reading, cost: KANA_SPELLING_COST },
+      { ...word, spelling: getKanaSpelling(entry), cost: KANA_SPELLING_COST },
     ]
       .filter(({ spelling }) => spelling.length > 1 && !isQuantity(spelling))
       .map((extra) =>

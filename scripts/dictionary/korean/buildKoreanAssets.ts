@@ -5,7 +5,7 @@ import {
   type StemRecord,
 } from '../../../app/domain/dictionary/korean/koreanTables';
 import type { DictionaryEntry, PartOfSpeech } from '../../../app/domain/dictionary/types';
-import { createEntryTable } from '../createFormAssets';
+import { createEntryTable } from '../createEntryTable';
 import { createShards } from '../createShards';
 import { groupValues } from '../groupValues';
 import { readGlossary } from '../readGlossary';

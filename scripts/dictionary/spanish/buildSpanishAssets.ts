@@ -1,7 +1,7 @@
 import { SPANISH_TABLES } from '../../../app/domain/dictionary/spanish/spanishTables';
 import { createFormAssets } from '../createFormAssets';
 import { createFormIndex } from '../createFormIndex';
-import { parseWordTable } from '../parseWordTable';
+import { parseWordTable } from '../../../app/domain/dictionary/parseWordTable';
 import { readGlossary } from '../readGlossary';
 import type { AssetContents } from '../writeAssets';
 import { getSpanishInflections } from './getSpanishInflections';
@@ -20,7 +20,7 @@ export function buildSpanishAssets(): AssetContents {
   const formIndex = createFormIndex(
     entries,
     (entry) => getSpanishInflections(entry, hunspell, nouns),
-    LIKELIEST_HEADWORDS,
+    { likeliestHeadwords: LIKELIEST_HEADWORDS },
   );
   return createFormAssets(SPANISH_TABLES, entries, formIndex);
 }

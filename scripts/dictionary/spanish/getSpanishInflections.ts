@@ -3,7 +3,7 @@ import { getConjugation, validTenses } from 'spanish-verbs';
 import type { Replacement } from '../../../app/domain/dictionary/applyReplacements';
 import { isVerb } from '../../../app/domain/dictionary/isVerb';
 import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
-import { parseWordTable } from '../parseWordTable';
+import { parseWordTable } from '../../../app/domain/dictionary/parseWordTable';
 import type { Hunspell } from './readHunspell';
 
 /** The spelling dictionary lists these verbs form by form; spanish-verbs conjugates them well. */

@@ -1,4 +1,4 @@
-import { parsePairs } from '../segmentation/parsePairs';
+import { parsePairs } from '../parsePairs';
 
 const INITIALS = parsePairs(
   'b:p p:pʰ d:t t:tʰ g:k k:kʰ h:x j:tɕ q:tɕʰ x:ɕ zh:ʈʂ ch:ʈʂʰ sh:ʂ r:ʐ z:ts c:tsʰ',

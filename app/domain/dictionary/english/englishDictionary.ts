@@ -6,6 +6,7 @@ import type { AssetReader, LanguageDictionary } from '../LanguageDictionary';
 import { type FormLookup, lookUpCompound } from '../lookUpCompound';
 import { getPackedValue, type PackedMap } from '../packedMap';
 import { ENGLISH_SOUNDS_ASSET, ENGLISH_TABLES } from './englishTables';
+import { findHomographIpa } from './findHomographIpa';
 
 /** A possessive, a contraction or a regular plural: dog's, John'll, sycophants. */
 const SUFFIX_PATTERN = /^(.+)'(s|d|ll|ve|re)$|^(.+[^s])(s)$/;
@@ -45,8 +46,16 @@ function findSoundKeys(key: string, sounds: PackedMap): string[] {
 
 /** Accents are optional in English (café, naïve), so keys have none. */
 export const englishDictionary: LanguageDictionary = {
-  lookUpWord: (word, assets, { accent }) =>
-    lookUpCompound(word, (key) => lookUpForm(normalizeToken(key), assets, accent)),
+  async lookUpWord(word, assets, { accent, wordClass }) {
+    const lookup = await lookUpCompound(word, wordClass, (key) =>
+      lookUpForm(normalizeToken(key), assets, accent),
+    );
+    const [firstEntry] = lookup.entries;
+    return {
+      ...lookup,
+      ipa: (firstEntry && findHomographIpa(word, firstEntry, accent)) ?? lookup.ipa,
+    };
+  },
   async loadPronunciations(assets) {
     const sounds = await assets.readJson<PackedMap>(ENGLISH_SOUNDS_ASSET);
     return createSpacedPronunciations('en', (key) => findSoundKeys(normalizeToken(key), sounds));

@@ -22,7 +22,8 @@ function findSoundKeys(key: string, sounds: PackedMap): string[] {
 }
 
 export const frenchDictionary: LanguageDictionary = {
-  lookUpWord: (word, assets) => lookUpCompound(word, (key) => lookUpFrenchForm(key, assets)),
+  lookUpWord: (word, assets, { wordClass }) =>
+    lookUpCompound(word, wordClass, (key) => lookUpFrenchForm(key, assets)),
   async loadPronunciations(assets) {
     const sounds = await assets.readJson<PackedMap>(FRENCH_SOUNDS_ASSET);
     return createSpacedPronunciations('fr', (key) => findSoundKeys(key, sounds));

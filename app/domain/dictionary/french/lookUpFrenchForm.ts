@@ -1,7 +1,8 @@
 import { readForm } from '../formTables';
 import { isVerb } from '../isVerb';
 import type { AssetReader } from '../LanguageDictionary';
-import { type FormLookup, removeDuplicateEntries } from '../lookUpCompound';
+import type { FormLookup } from '../lookUpCompound';
+import { removeDuplicateEntries } from '../removeDuplicates';
 import type { DictionaryEntry } from '../types';
 import { FRENCH_TABLES } from './frenchTables';
 import { type Elision, splitElision } from './splitElision';

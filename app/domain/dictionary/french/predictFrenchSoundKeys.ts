@@ -45,6 +45,7 @@ const SPELLING_RULES: readonly Replacement[] = [
   [/x/g, 'ks'],
   [/r/g, 'ʁ'],
   [/([^aeiouy])\1/g, '$1'],
+  [new RegExp(`(?<=[bdfɡkptv][lʁ])i(?=${VOWEL})`, 'g'), 'ij'],
   [new RegExp(`i(?=${VOWEL})`, 'g'), 'j'],
   [new RegExp(`é|è(?=.*${VOWEL})`, 'g'), 'e'],
   [/è/g, 'ɛ'],

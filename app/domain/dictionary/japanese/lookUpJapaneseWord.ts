@@ -1,5 +1,6 @@
 import type { AssetReader, LookupOptions } from '../LanguageDictionary';
 import { moveToFront } from '../moveToFront';
+import { removeDuplicateMeanings } from '../removeDuplicates';
 import type { DictionaryEntry, WordLookup } from '../types';
 import { convertKanaToIpa } from './convertKanaToIpa';
 import { findJapaneseEntries, type JapaneseMatch } from './findJapaneseEntries';
@@ -30,12 +31,7 @@ function selectEntries(matches: readonly JapaneseMatch[], best: JapaneseMatch): 
     .filter(({ rank }) => rank - best.rank <= MAX_RANK_GAP)
     .filter(({ entry }) => !isParticle || entry.headword === best.entry.headword)
     .map((match) => match.entry);
-  return entries
-    .filter(
-      (entry, index) =>
-        index === entries.findIndex((other) => other.definitions[0] === entry.definitions[0]),
-    )
-    .slice(0, MAX_ENTRY_COUNT);
+  return removeDuplicateMeanings(entries).slice(0, MAX_ENTRY_COUNT);
 }
 
 /** Books print animals and emphasised words in katakana (ネコ), and drawls in small kana (ねぇ). */

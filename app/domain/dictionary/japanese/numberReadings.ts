@@ -1,4 +1,4 @@
-import { parsePairs } from '../segmentation/parsePairs';
+import { parsePairs } from '../parsePairs';
 
 const NUMERAL_READINGS = parsePairs(
   '〇:ぜろ 零:れい 一:いち 二:に 三:さん 四:よん 五:ご 六:ろく 七:なな 八:はち 九:きゅう 十:じゅう ' +

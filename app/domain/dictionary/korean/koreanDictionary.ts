@@ -1,7 +1,8 @@
 import { createSpacedPronunciations } from '../createSpacedPronunciations';
 import { readEntries } from '../formTables';
 import type { AssetReader, LanguageDictionary } from '../LanguageDictionary';
-import { type FormLookup, lookUpCompound, removeDuplicateEntries } from '../lookUpCompound';
+import { type FormLookup, lookUpCompound } from '../lookUpCompound';
+import { removeDuplicateEntries } from '../removeDuplicates';
 import { analyzeKoreanWord } from './analyzeKoreanWord';
 import { findKoreanSoundKeys, getKoreanIpa } from './koreanPhonology';
 import { KOREAN_ENTRIES } from './koreanTables';
@@ -18,6 +19,7 @@ async function lookUpForm(key: string, assets: AssetReader): Promise<FormLookup>
 }
 
 export const koreanDictionary: LanguageDictionary = {
-  lookUpWord: (word, assets) => lookUpCompound(word, (key) => lookUpForm(key, assets)),
+  lookUpWord: (word, assets, { wordClass }) =>
+    lookUpCompound(word, wordClass, (key) => lookUpForm(key, assets)),
   loadPronunciations: () => Promise.resolve(createSpacedPronunciations('ko', findKoreanSoundKeys)),
 };

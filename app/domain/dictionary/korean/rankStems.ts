@@ -23,9 +23,12 @@ const AFTER_VOWEL_PATTERN =
 const AFTER_CONSONANT_PATTERN = /^(?:[은을과으아]|이$)/;
 /** The copula without its 이 looks like a verb ending, which is far likelier: 차고, 나면. */
 const VERB_LIKE_ENDING_PATTERN = /^[고며면다지죠네니던라야요거군구]/;
+/** A noun with its object particle is far commoner than the verb form that it spells: 물을. */
+const OBJECT_PARTICLE_PATTERN = /^[을를]$/;
 
 /** Factors that multiply a stem's rank. They were set by reading the results for common words. */
 const RANK_FACTORS = {
+  objectParticle: 5,
   particleSyllable: 12,
   verbLikeEnding: 20,
   conjugation: 6,
@@ -50,6 +53,7 @@ function getScore(stem: Stem, ending: string): number {
   if (isConjugated(stem)) {
     return stem.rank * RANK_FACTORS.conjugation * RANK_FACTORS.conjugationSyllable ** ending.length;
   }
+  if (OBJECT_PARTICLE_PATTERN.test(ending)) return stem.rank * RANK_FACTORS.objectParticle;
   const copulaFactor = VERB_LIKE_ENDING_PATTERN.test(ending) ? RANK_FACTORS.verbLikeEnding : 1;
   return stem.rank * RANK_FACTORS.particleSyllable ** ending.length * copulaFactor;
 }

@@ -21,8 +21,8 @@ async function findEntries(key: string, assets: AssetReader): Promise<Dictionary
 }
 
 export const spanishDictionary: LanguageDictionary = {
-  lookUpWord: (word, assets) =>
-    lookUpCompound(word, async (key) => ({
+  lookUpWord: (word, assets, { wordClass }) =>
+    lookUpCompound(word, wordClass, async (key) => ({
       ipa: getSpanishIpa(key),
       entries: await findEntries(key, assets),
     })),

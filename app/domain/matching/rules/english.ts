@@ -1,10 +1,10 @@
 import { toCardinal, toOrdinal } from 'n2words/en-US';
 
+import { getAmericanSpelling } from '../../dictionary/english/getAmericanSpelling';
 import { ENGLISH_NUMBERS, spellSuffixedNumeral } from '../numbers/englishNumbers';
 import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
 import { createExpansionTable, createUnitTable } from './createExpansionTable';
 import { createTokenWeigher } from './createTokenWeigher';
-import { getAmericanSpelling } from './getAmericanSpelling';
 import type { LanguageRules, TokenContext } from './types';
 
 const expandAbbreviation = createExpansionTable({

@@ -36,3 +36,27 @@ test('a context that does not contain the word at its offset is ignored', async 
 
   expect(lookup).toEqual(await dictionary.lookUpWord('长', 'zh', 'uk'));
 });
+
+test.each([
+  ['en', 'The leaves fell.', 'leaves', 'leaf'],
+  ['en', 'She leaves at noon.', 'leaves', 'leave'],
+  ['en', 'Then we left.', 'left', 'leave'],
+  ['es', 'Nos cuenta un cuento.', 'cuenta', 'contar'],
+  ['es', 'Paga la cuenta.', 'cuenta', 'cuenta'],
+  ['fr', 'Elle lit un conte.', 'lit', 'lire'],
+  ['fr', 'Il la porte.', 'porte', 'porter'],
+  ['fr', 'Les poules de la ferme.', 'ferme', 'ferme'],
+])('%s: in "%s", %s is first a form of %s', async (language, text, word, headword) => {
+  const { entries } = await lookUpInContext(language, text, word);
+
+  expect(entries[0].headword).toBe(headword);
+});
+
+test.each([
+  ['She lives here.', 'lives', 'lɪvz'],
+  ['It saved their lives.', 'lives', 'laɪvz'],
+  ['We will record it.', 'record', 'rɪˈkɔːd'],
+  ['He broke the record.', 'record', 'ˈrekɔːd'],
+])('in "%s", the homograph %s is %s', async (text, word, expectedIpa) => {
+  expect((await lookUpInContext('en', text, word)).ipa).toBe(expectedIpa);
+});

@@ -12,6 +12,7 @@ test.each([
   ['我们去图书馆。', '我们 去 图书馆'],
   ['我們去圖書館。', '我們 去 圖書館'],
   ['他会长大', '他 会 长大'],
+  ['长出了四条腿', '长出 了 四 条 腿'],
   ['他有3个iPad', '他 有 3 个 iPad'],
 ])('segments %s', (text, expected) => {
   const words = table.segmentWords(text).map((word) => text.slice(word.charStart, word.charEnd));

@@ -1,5 +1,7 @@
+import { applyReplacements, type Replacement } from '../applyReplacements';
+
 /** Stems are listed where a bare suffix rule would merge different words: four and for. */
-const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+const REPLACEMENTS: readonly Replacement[] = [
   [
     /(arb|arm|behavi|cand|clam|col|endeav|fav|flav|harb|hon|hum|lab|neighb|od|parl|rig|rum|sav|savi|splend|tum|val|vap|vig)our/,
     '$1or',
@@ -38,9 +40,5 @@ const ANY_REPLACEMENT_PATTERN = new RegExp(REPLACEMENTS.map(([{ source }]) => so
 
 /** Returns a key that the British and American spellings of `word` share. */
 export function getAmericanSpelling(word: string): string {
-  if (!ANY_REPLACEMENT_PATTERN.test(word)) return word;
-  return REPLACEMENTS.reduce(
-    (spelling, [pattern, replacement]) => spelling.replace(pattern, replacement),
-    word,
-  );
+  return ANY_REPLACEMENT_PATTERN.test(word) ? applyReplacements(word, REPLACEMENTS) : word;
 }

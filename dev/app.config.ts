@@ -10,6 +10,8 @@ const config: ExpoConfig = {
   version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: 'app.readlark' },
+  android: { package: 'app.readlark' },
 };
 
 export default config;

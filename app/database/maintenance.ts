@@ -29,7 +29,7 @@ export async function deleteAllRows(database: Database): Promise<void> {
   });
 }
 
-/** Rewrites the database file, whose free pages and log still hold the text of deleted rows. */
+/** Shrinks the database file and empties its log, which still holds the text of deleted rows. */
 export function eraseDeletedContent(database: Database): Promise<void> {
   return database.runScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
 }

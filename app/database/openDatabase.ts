@@ -20,7 +20,10 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   const storedVersion = row?.user_version ?? 0;
   if (storedVersion > MIGRATIONS.length) throw new NewerDatabaseError(storedVersion);
 
-  await database.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  // Without secure_delete, a deleted passage's text stays in the file's free pages.
+  await database.runScript(
+    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
+  );
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < storedVersion) continue;
     await database.runTransaction((transaction) =>

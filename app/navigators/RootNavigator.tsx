@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
@@ -6,9 +5,9 @@ import {
   type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { useColors, useScheme } from '../design-system';
+import { SheetHost, useColors, useScheme } from '../design-system';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { AddTextScreen } from '../screens/add-text/AddTextScreen';
 import { CreditsScreen } from '../screens/credits/CreditsScreen';
@@ -38,20 +37,25 @@ function getInitialState(pendingImage: ImageFile | null): InitialState | undefin
 }
 
 export function RootNavigator(): ReactElement {
-  const { pendingImage } = useAppContext();
+  const { takePendingImage } = useAppContext();
+  const [initialState] = useState(() => getInitialState(takePendingImage()));
   const { background } = useColors();
   const baseTheme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
-      initialState={getInitialState(pendingImage)}
+      initialState={initialState}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="AddText" component={AddTextScreen} />
-          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen
+            name="Import"
+            component={ImportScreen}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="Practice" component={PracticeScreen} />
           <Stack.Screen name="Result" component={ResultScreen} />
           <Stack.Screen name="Drill" component={DrillScreen} />
@@ -63,7 +67,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -16,8 +16,8 @@ export interface AppContext {
   settingsStore: SettingsStore;
   premiumStore: PremiumStore;
   temporaryFiles: TemporaryFiles;
-  /** A photo that was taken while Android had destroyed the app. */
-  pendingImage: ImageFile | null;
+  /** Returns, once, a photo that was taken while Android had destroyed the app. */
+  takePendingImage: () => ImageFile | null;
 }
 
 export const AppContextProvider = createContext<AppContext | null>(null);

@@ -16,6 +16,7 @@ export async function createAppContext(services: Services): Promise<AppContext> 
     loadPremiumStore(services),
     services.imageSource.getPendingImage().catch(() => null),
   ]);
+  const pendingImages = [pendingImage];
   const context: AppContext = {
     services,
     database,
@@ -23,7 +24,7 @@ export async function createAppContext(services: Services): Promise<AppContext> 
     settingsStore,
     premiumStore,
     temporaryFiles: createTemporaryFiles(services.fileStorage),
-    pendingImage,
+    takePendingImage: () => pendingImages.pop() ?? null,
   };
 
   // A full disk must not block launch, or the learner could not delete anything. Both repairs

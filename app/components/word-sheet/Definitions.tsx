@@ -20,7 +20,7 @@ interface EntryProps {
 function Entry({ entry, hasHeadword, hasReading }: EntryProps): ReactElement {
   const { headword, reading, partOfSpeech, definitions } = entry;
   return (
-    <Column gap="sm">
+    <Column gap="sm" role="listitem">
       <Row isWrapping>
         <Tag label={partOfSpeech} />
         {hasHeadword && (
@@ -55,7 +55,7 @@ export function Definitions({ word, entries }: DefinitionsProps): ReactElement {
     getWordKey(headword) !== getWordKey(word);
   const hasReading = new Set(entries.map((entry) => entry.reading)).size > 1;
   return (
-    <Column gap="lg">
+    <Column gap="lg" role="list">
       {entries.map((entry, index) => (
         <Entry key={index} entry={entry} hasHeadword={hasHeadword(entry)} hasReading={hasReading} />
       ))}

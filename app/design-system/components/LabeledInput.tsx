@@ -6,6 +6,7 @@ import { FocusedFieldContext } from '../layouts/ScrollContent';
 import { useColors } from '../theme';
 import { RADIUS, SIZE, SPACING } from '../tokens/dimensions';
 import { FONT_FAMILY, TEXT_VARIANTS } from '../tokens/typography';
+import { useAnnouncement } from '../useAnnouncement';
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
 
@@ -32,6 +33,7 @@ export function LabeledInput({
   const multilineHeight = useWindowDimensions().height * MULTILINE_HEIGHT_RATIO;
   const setFocusedOffset = use(FocusedFieldContext);
   const offset = useRef(0);
+  useAnnouncement(error);
 
   function changeFocus(hasFocus: boolean): void {
     setIsFocused(hasFocus);

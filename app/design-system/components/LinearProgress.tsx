@@ -15,6 +15,7 @@ export function LinearProgress({ label, fraction }: LinearProgressProps): ReactE
   const percentage = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

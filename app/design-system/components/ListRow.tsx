@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
 
 import { useColors } from '../theme';
 import { SIZE, SPACING } from '../tokens/dimensions';
@@ -8,6 +8,8 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { IconTile, type IconTileProps } from './IconTile';
 import { Column } from './Stack';
+
+const LARGE_FONT_SCALE = 1.3;
 
 type AccessibilityProps = Pick<
   PressableProps,
@@ -23,7 +25,6 @@ export interface ListRowProps extends AccessibilityProps {
   trailing?: ReactNode;
   isDestructive?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
@@ -32,6 +33,12 @@ export function ListRow(props: ListRowProps): ReactElement {
   const colors = useColors();
   const chevron = onPress && (
     <AppIcon name="chevron-forward" color={colors.secondaryText} size={20} />
+  );
+  const isValueStacked = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const valueText = value !== undefined && (
+    <AppText variant="secondary" tone="secondaryText">
+      {value}
+    </AppText>
   );
   const content = (
     <>
@@ -45,12 +52,9 @@ export function ListRow(props: ListRowProps): ReactElement {
             {subtitle}
           </AppText>
         )}
+        {isValueStacked && valueText}
       </Column>
-      {value !== undefined && (
-        <AppText variant="secondary" tone="secondaryText">
-          {value}
-        </AppText>
-      )}
+      {!isValueStacked && valueText}
       {trailing ?? chevron}
     </>
   );

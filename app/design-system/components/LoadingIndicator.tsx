@@ -12,7 +12,7 @@ export function LoadingIndicator(): ReactElement {
   const colors = useColors();
   return (
     <Animated.View entering={FadeIn.delay(APPEARANCE_DELAY_MS)} style={styles.container}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.accentText} />
+      <ActivityIndicator accessibilityLabel="Loading" size="large" color={colors.accentText} />
     </Animated.View>
   );
 }

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -19,6 +19,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SurfaceContext, useColors } from '../theme';
 import { CONTENT_COLUMN, RADIUS, SPACING } from '../tokens/dimensions';
+import { RegisterSheetContext } from './SheetHost';
 import { SurfaceView } from './SurfaceView';
 
 const MAXIMUM_HEIGHT_RATIO = 0.75;
@@ -51,13 +52,18 @@ export function ModalSheet({ label, onClose, children }: ModalSheetProps): React
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
 
-  const isMounted = useRef(false);
+  const registerSheet = use(RegisterSheetContext);
+  // The library keeps a sheet on screen after its component unmounts, to animate it out. Such a
+  // sheet must neither finish opening nor close its successor.
+  const unmountedSheet = useRef<BottomSheetModal>(null);
+
+  useEffect(() => registerSheet?.(), [registerSheet]);
 
   useEffect(() => {
-    isMounted.current = true;
+    const sheet = sheetRef.current;
     Keyboard.dismiss();
-    sheetRef.current?.present();
-    return () => void (isMounted.current = false);
+    sheet?.present();
+    return () => void (unmountedSheet.current = sheet);
   }, []);
 
   useEffect(() => {
@@ -75,8 +81,8 @@ export function ModalSheet({ label, onClose, children }: ModalSheetProps): React
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      // An unmounted sheet still animates out, and must not then close its successor.
-      onDismiss={() => isMounted.current && onClose()}
+      onChange={(index) => index >= 0 && unmountedSheet.current?.forceClose()}
+      onDismiss={() => !unmountedSheet.current && onClose()}
       maxDynamicContentSize={height * MAXIMUM_HEIGHT_RATIO}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
@@ -88,6 +94,7 @@ export function ModalSheet({ label, onClose, children }: ModalSheetProps): React
             role="dialog"
             aria-label={label}
             aria-modal
+            collapsable={false}
             onAccessibilityEscape={onClose}
             style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
           >

@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useColors } from '../theme';
 import { RADIUS, SPACING } from '../tokens/dimensions';
+import { useAnnouncement } from '../useAnnouncement';
 import { AppIcon, type AppIconName } from './AppIcon';
 import { AppText } from './AppText';
 import { PillButton, type ButtonAction } from './PillButton';
@@ -14,6 +15,9 @@ export interface Notice {
   icon?: AppIconName;
   action?: ButtonAction;
 }
+
+/** With very large text the message scrolls, so that the controls below it stay on screen. */
+const MAXIMUM_HEIGHT_RATIO = 0.22;
 
 const DEFAULT_ICONS = {
   info: 'information-circle',
@@ -29,10 +33,8 @@ export function NoticeBanner({ message, tone = 'info', icon, action }: Notice): 
     success: colors.correct,
   }[tone];
 
-  // iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  const maxHeight = useWindowDimensions().height * MAXIMUM_HEIGHT_RATIO;
+  useAnnouncement(message);
 
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: fill }]}>
@@ -41,9 +43,15 @@ export function NoticeBanner({ message, tone = 'info', icon, action }: Notice): 
         color={tone === 'info' ? colors.accentText : text}
       />
       <Column isFlexible align="flex-start" gap="sm">
-        <AppText variant="secondary" color={text}>
-          {message}
-        </AppText>
+        <ScrollView
+          nestedScrollEnabled
+          alwaysBounceVertical={false}
+          style={{ maxHeight, alignSelf: 'stretch' }}
+        >
+          <AppText variant="secondary" color={text}>
+            {message}
+          </AppText>
+        </ScrollView>
         {action && <PillButton {...action} isCompact />}
       </Column>
     </View>

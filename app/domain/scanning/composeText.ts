@@ -1,6 +1,6 @@
 import { findSentenceEnds } from '../text/findSentenceEnds';
 import type { Language } from '../text/language';
-import { ITEM_START_PATTERN } from '../text/unwrapLines';
+import { ITEM_START_PATTERN } from '../text/lineFeatures';
 import { concatenateTexts } from './concatenateTexts';
 import { joinLines } from './joinLines';
 import { startsInLowerCase } from './startsInLowerCase';

@@ -1,3 +1,4 @@
+import { includePunctuation, sliceText } from '../text/ranges';
 import { getAccuracy } from './formulas';
 import type { WordResult } from './session';
 
@@ -21,10 +22,11 @@ export function getSentenceScores(
 
   return Array.from(resultsBySentence, ([sentenceIndex, results]) => {
     const correctCount = results.filter(({ status }) => status === 'correct').length;
+    const range = { charStart: results[0]?.charStart ?? 0, charEnd: results.at(-1)?.charEnd ?? 0 };
     const isReached = results.some(({ status }) => status !== 'pending');
     return {
       sentenceIndex,
-      text: text.slice(results[0]?.charStart, results.at(-1)?.charEnd),
+      text: sliceText(text, includePunctuation(text, range)),
       accuracy: isReached ? getAccuracy(correctCount, results.length) : null,
     };
   });

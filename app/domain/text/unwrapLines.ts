@@ -3,9 +3,6 @@ import { getLineJoint } from './getLineJoint';
 import type { Language } from './language';
 import { getWidth, INTERNAL_SENTENCE_END_PATTERN } from './lineFeatures';
 
-// The scan layout judges printed lines by the same features.
-export * from './lineFeatures';
-
 /** Widths are in columns. */
 const MINIMUM_PROSE_WIDTH = 36;
 const MAXIMUM_VERSE_WIDTH = 60;

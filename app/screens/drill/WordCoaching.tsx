@@ -9,6 +9,7 @@ import {
   ListRow,
   RowGroup,
   SPACING,
+  useAnnouncement,
   useColors,
 } from '../../design-system';
 import { findSoundTip } from '../../domain/coaching/findSoundTip';
@@ -41,6 +42,9 @@ export function WordCoaching({ missedWord, phase }: WordCoachingProps): ReactEle
   const tip = lookup?.ipa && heardIpa ? findSoundTip(lookup.ipa, heardIpa, language) : null;
   const feedback = getFeedback(phase, heardText, tip);
   const isCorrect = phase.kind === 'correct';
+  // The microphone would hear an announcement.
+  const isMicrophoneOpen = phase.kind === 'starting' || phase.kind === 'listening';
+  useAnnouncement(isMicrophoneOpen ? undefined : `${feedback.title} ${feedback.subtitle}`);
 
   return (
     <>
@@ -81,7 +85,7 @@ export function WordCoaching({ missedWord, phase }: WordCoachingProps): ReactEle
           />
         </AppText>
       </Column>
-      <View role="status" aria-live="polite" style={styles.feedback}>
+      <View role="status" style={styles.feedback}>
         <RowGroup>
           <ListRow {...feedback} />
         </RowGroup>

@@ -82,5 +82,6 @@ export function CropStep({ image, onConfirm, onRetake, onCancel }: CropStepProps
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
-  area: { ...CONTENT_COLUMN, flex: 1 },
+  // The margins keep the handles clear of the system's Back gesture.
+  area: { ...CONTENT_COLUMN, width: '86%', flex: 1 },
 });

@@ -15,7 +15,10 @@ import type { ImportFailure, ScannedPage } from '../../stores/import/importState
 interface FailureText {
   title: string;
   message: string;
+  retryLabel?: string;
 }
+
+const CHOOSE_PDF_LABEL = 'Choose another PDF';
 
 const CAMERA_DENIED: FailureText = {
   title: 'The camera is switched off',
@@ -33,13 +36,19 @@ const FAILURE_TEXTS: Record<ImportFailure, FailureText> = {
   },
   locked: {
     title: 'This PDF is locked',
-    message: 'It needs a password. Choose a copy that has none.',
+    message: 'Readlark cannot open a PDF that needs a password.',
+    retryLabel: CHOOSE_PDF_LABEL,
   },
   corrupt: {
     title: 'This PDF is damaged',
-    message: 'Readlark cannot open it. Download it again, or choose another.',
+    message: 'Readlark cannot open it. Try downloading it again.',
+    retryLabel: CHOOSE_PDF_LABEL,
   },
-  empty: { title: 'This PDF is empty', message: 'It has no pages. Choose another one.' },
+  empty: {
+    title: 'This PDF is empty',
+    message: 'It has no pages to read.',
+    retryLabel: CHOOSE_PDF_LABEL,
+  },
   unreadable: {
     title: 'That page did not open',
     message: 'Try again. If your device is full, free some space first.',
@@ -59,8 +68,11 @@ export function FailureStep({ textImport, failure, pages }: FailureStepProps): R
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   const [hasOpenedSettings, setHasOpenedSettings] = useState(false);
   const isDenied = failure === 'permissionDenied';
-  const { title, message } =
-    isDenied && textImport.source === 'camera' ? CAMERA_DENIED : FAILURE_TEXTS[failure];
+  const {
+    title,
+    message,
+    retryLabel = 'Retry',
+  } = isDenied && textImport.source === 'camera' ? CAMERA_DENIED : FAILURE_TEXTS[failure];
 
   useAppStateListener('active', () => hasOpenedSettings && textImport.pickPage());
 
@@ -91,7 +103,7 @@ export function FailureStep({ textImport, failure, pages }: FailureStepProps): R
         actions={[
           isDenied
             ? { label: 'Open Settings', onPress: openSettings }
-            : { label: 'Retry', onPress: textImport.pickPage },
+            : { label: retryLabel, onPress: textImport.pickPage },
           getSecondaryAction(),
         ]}
         onBack={textImport.cancelStep}

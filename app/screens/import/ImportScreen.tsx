@@ -39,6 +39,7 @@ function CurrentStep({ textImport }: { textImport: Import }): ReactElement {
     case 'failed':
       return <FailureStep {...phase} textImport={textImport} />;
     case 'reviewing':
+    case 'saving':
     case 'saved':
       return <ReviewStep textImport={textImport} />;
     case 'picking':

@@ -18,7 +18,7 @@ export function LeaveGuard({ textImport }: { textImport: Import }): ReactElement
     // Saving ends with its own navigation, which can precede the render that lifts the guard.
     if (kind === 'saved') navigation.dispatch(data.action);
     else if (kind === 'reviewing') setBlockedAction(data.action);
-    else textImport.cancelStep();
+    else if (kind !== 'saving') textImport.cancelStep();
   });
 
   if (!blockedAction) return null;

@@ -37,7 +37,7 @@ export function RecognizingStep({
           {hasSeveralPages ? (
             <LinearProgress label="Pages read" fraction={pageIndex / pageCount} />
           ) : (
-            <ActivityIndicator aria-label="Reading" color={accentText} />
+            <ActivityIndicator accessibilityLabel="Reading" color={accentText} />
           )}
         </MascotMessage>
       </ScrollContent>

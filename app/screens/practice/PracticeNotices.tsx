@@ -68,7 +68,8 @@ export function PracticeNotices({
   const { language } = practice.tokenizedText;
   const { accent } = useSettings().settings;
   const notice = useStore(practice.store, (state) => state.notice);
-  const isIdle = useStore(practice.store, (state) => state.phase.kind === 'idle');
+  const phaseKind = useStore(practice.store, (state) => state.phase.kind);
+  const isResting = phaseKind === 'idle' || phaseKind === 'paused';
 
   if (notice === 'voiceFailed' && support.voiceStatus === 'missing') {
     return (
@@ -78,12 +79,14 @@ export function PracticeNotices({
       />
     );
   }
-  if (isIdle && notice !== 'voiceFailed' && isReadingBlocked(support))
+  if (isResting && notice !== 'voiceFailed' && isReadingBlocked(support))
     return <RecognizerNotice language={language} support={support} />;
   const isOutdated = notice === 'permissionRefused' && support.permission === 'granted';
   if (notice && !isOutdated) return <NoticeBanner {...EVENT_NOTICES[notice]} />;
 
   const messages = getFallbackMessages(support, language, accent);
   if (isImageMissing) messages.unshift('The picture of this page is missing, so here is its text.');
-  return isIdle && messages.length > 0 ? <NoticeBanner message={messages.join(' ')} /> : null;
+  return phaseKind === 'idle' && messages.length > 0 ? (
+    <NoticeBanner message={messages.join(' ')} />
+  ) : null;
 }

@@ -42,7 +42,7 @@ export function AccuracyCard({ summary }: { summary: ProgressSummary }): ReactEl
           <AppText variant="strong" role="heading">
             Accuracy
           </AppText>
-          <AppText variant="caption" tone="secondaryText" aria-live="polite">
+          <AppText variant="caption" tone="secondaryText">
             {selectedPoint ? describePoint(selectedPoint, period) : emptyText}
           </AppText>
         </Column>

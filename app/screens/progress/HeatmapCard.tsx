@@ -44,7 +44,7 @@ export function HeatmapCard({ summary }: { summary: ProgressSummary }): ReactEle
     <Card>
       <Row justify="space-between" isWrapping gap="xs">
         <AppText variant="strong" role="heading">{`Last ${WEEK_COUNT} weeks`}</AppText>
-        <AppText variant="caption" tone="secondaryText" aria-live="polite">
+        <AppText variant="caption" tone="secondaryText">
           {selectedDay ? describeDay(selectedDay) : sessionCount}
         </AppText>
       </Row>

@@ -16,7 +16,7 @@ export function MarkedPassage({ text, wordResults }: MarkedPassageProps): ReactE
   const statusStyles: Record<WordStatus, TextStyle> = {
     correct: { color: correct.text },
     missed: { color: missed.text, backgroundColor: missed.fill, textDecorationLine: 'underline' },
-    pending: { color: secondaryText, fontStyle: 'italic' },
+    pending: { color: secondaryText },
   };
 
   return (

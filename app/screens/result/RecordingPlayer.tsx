@@ -49,7 +49,7 @@ export function RecordingPlayer({ paths }: { paths: readonly string[] }): ReactE
             value={status.positionSec}
             minimumValue={0}
             maximumValue={Math.max(1, durationSec)}
-            onSlidingComplete={(positionSec) => playback?.seekTo(positionSec)}
+            onCommit={(positionSec) => playback?.seekTo(positionSec)}
           />
         </Column>
       </Row>

@@ -1,4 +1,5 @@
 import type { WordResult, WordStatus } from '../../domain/sessions/session';
+import { includePunctuation } from '../../domain/text/ranges';
 
 export interface MarkedSpan {
   status: WordStatus;
@@ -7,23 +8,21 @@ export interface MarkedSpan {
   trailingText: string;
 }
 
-const OPENING_PUNCTUATION_PATTERN = /[\p{Ps}\p{Pi}¿¡]{0,4}$/u;
-const CLOSING_PUNCTUATION_PATTERN = /^[^\p{L}\p{N}\s]*/u;
-
 /** Joins consecutive tokens of one status, so that a long passage needs few text nodes. */
 export function getMarkedSpans(text: string, wordResults: readonly WordResult[]): MarkedSpan[] {
   const spans: MarkedSpan[] = [];
-  let spanStart: number | undefined = text
-    .slice(0, wordResults[0]?.charStart)
-    .search(OPENING_PUNCTUATION_PATTERN);
-  for (const [index, { status, charEnd }] of wordResults.entries()) {
+  let spanStart = wordResults[0] && includePunctuation(text, wordResults[0]).charStart;
+  for (const [index, result] of wordResults.entries()) {
+    const { status, charEnd } = result;
     const nextResult = wordResults[index + 1];
     if (nextResult?.status === status) continue;
-    const trailingText = nextResult
-      ? text.slice(charEnd, nextResult.charStart)
-      : (CLOSING_PUNCTUATION_PATTERN.exec(text.slice(charEnd))?.[0] ?? '');
-    spans.push({ status, text: text.slice(spanStart, charEnd), trailingText });
-    spanStart = nextResult?.charStart;
+    const trailingEnd = nextResult?.charStart ?? includePunctuation(text, result).charEnd;
+    spans.push({
+      status,
+      text: text.slice(spanStart, charEnd),
+      trailingText: text.slice(charEnd, trailingEnd),
+    });
+    spanStart = trailingEnd;
   }
   return spans;
 }

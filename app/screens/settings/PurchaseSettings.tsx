@@ -32,7 +32,7 @@ export function PurchaseSettings(): ReactElement {
           tile={{ icon: 'refresh', color: 'green' }}
           trailing={
             restore.isPending ? (
-              <ActivityIndicator aria-label="Restoring" color={accentText} />
+              <ActivityIndicator accessibilityLabel="Restoring" color={accentText} />
             ) : undefined
           }
           onPress={restore.runAction}

@@ -45,8 +45,8 @@ export function SpeechRateRow(): ReactElement {
           minimumValue={MINIMUM_SPEECH_RATE}
           maximumValue={MAXIMUM_SPEECH_RATE}
           step={0.1}
-          onValueChange={setDraggedRate}
-          onSlidingComplete={commitRate}
+          onDrag={setDraggedRate}
+          onCommit={commitRate}
         />
       </Column>
     </Row>

@@ -47,21 +47,29 @@ export function createImport(context: AppContext, source: ImportSource, image?: 
 
   async function saveDraft(): Promise<TextProblem | null> {
     const { phase, title, language, text, pages, recognized } = store.getState();
-    if (phase.kind === 'saved') return null;
+    if (phase.kind !== 'reviewing') return null;
     const normalizedText = normalizeText(text, language);
     const problem = findTextProblem(normalizedText, language);
     if (problem) return problem;
 
     const releaseFiles = context.temporaryFiles.retain();
-    await savePassages(context, {
-      title: normalizeTitle(title) || defaultTitle,
-      language,
-      source,
-      content: realignWordBoxes(recognized, normalizedText, language),
-      images: pages,
-    }).finally(releaseFiles);
-    store.setState({ phase: { kind: 'saved' } });
-    return null;
+    store.setState({ phase: { kind: 'saving' } });
+    try {
+      await savePassages(context, {
+        title: normalizeTitle(title) || defaultTitle,
+        language,
+        source,
+        content: realignWordBoxes(recognized, normalizedText, language),
+        images: pages,
+      });
+      store.setState({ phase: { kind: 'saved' } });
+      return null;
+    } catch (error) {
+      store.setState({ phase: { kind: 'reviewing' } });
+      throw error;
+    } finally {
+      releaseFiles();
+    }
   }
 
   return {

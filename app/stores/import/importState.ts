@@ -21,6 +21,7 @@ export type ImportPhase =
   /** `pages` are the pages without text, which another language might still read. */
   | { kind: 'failed'; failure: ImportFailure; pages?: readonly ScannedPage[] }
   | { kind: 'cancelled' }
+  | { kind: 'saving' }
   | { kind: 'saved' };
 
 export type ScannedPage = ImageFile & OcrPage;

@@ -72,6 +72,7 @@ async function preparePassage(
 /** Stores `draft` as one passage, or as several if it is too long. A failure stores nothing. */
 export async function savePassages(context: AppContext, draft: PassageDraft): Promise<void> {
   const { clock, fileStorage } = context.services;
+  const now = clock.getNow().getTime();
   const ranges = splitText(draft.content.text, draft.language);
 
   await importFiles(fileStorage, 'images', async (importFile) => {
@@ -79,9 +80,7 @@ export async function savePassages(context: AppContext, draft: PassageDraft): Pr
     for (const [index, range] of ranges.entries()) {
       const title = getPartTitle(draft.title, index, ranges.length);
       const content = slicePositionedText(draft.content, range);
-      parts.push(
-        await preparePassage({ ...draft, title, content }, clock.getNow().getTime(), importFile),
-      );
+      parts.push(await preparePassage({ ...draft, title, content }, now, importFile));
     }
     await context.database.runTransaction(async (transaction) => {
       // The list shows the newest first, so the first part is inserted last.

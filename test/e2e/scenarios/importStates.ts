@@ -56,7 +56,7 @@ export async function showScanFailures(page, capture) {
   await capture('pdf-locked');
   for (const pdf of ['corrupt', 'empty', 'long']) {
     await setOptions(page, { camera: 'picked', pdf });
-    await press(page, 'Retry');
+    await press(page, 'Choose another PDF');
     await capture(`pdf-${pdf}`);
   }
   await press(page, 'Read pages 1 to 20');

@@ -1,6 +1,6 @@
 import { CJK_LETTERS } from '../../text/findTokenRanges';
 import { isCharacterLanguage, type Language } from '../../text/language';
-import { getWidth } from '../../text/unwrapLines';
+import { getWidth } from '../../text/lineFeatures';
 import { getMedian, getQuantile } from './getQuantile';
 import type { Line, Word } from './types';
 

@@ -1,7 +1,7 @@
 import { findTokenRanges } from '../../text/findTokenRanges';
 import type { Language } from '../../text/language';
 import type { CharRange } from '../../text/types';
-import { getWidth } from '../../text/unwrapLines';
+import { getWidth } from '../../text/lineFeatures';
 import { mergeBoxes } from '../mergeBoxes';
 import type { Box, WordBox } from '../types';
 import { convertToBox, sliceRectangle } from './frame';

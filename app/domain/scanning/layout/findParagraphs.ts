@@ -4,7 +4,7 @@ import {
   INTERNAL_SENTENCE_END_PATTERN,
   ITEM_START_PATTERN,
   QUOTATION_START_PATTERN,
-} from '../../text/unwrapLines';
+} from '../../text/lineFeatures';
 import { splitWhere } from '../splitWhere';
 import { startsInLowerCase } from '../startsInLowerCase';
 import { isColumnWide } from './findGutter';

@@ -1,4 +1,4 @@
-import { getWidth } from '../../text/unwrapLines';
+import { getWidth } from '../../text/lineFeatures';
 import { getMedian } from './getQuantile';
 import type { Line } from './types';
 

@@ -1,4 +1,4 @@
-import { getWidth, SENTENCE_END_PATTERN } from '../../text/unwrapLines';
+import { getWidth, SENTENCE_END_PATTERN } from '../../text/lineFeatures';
 import { isColumnWide } from './findGutter';
 import { getPitches } from './frame';
 import { getQuantile } from './getQuantile';

@@ -1,5 +1,5 @@
 import { cleanCharacters } from '../../text/cleanCharacters';
-import { getWidth } from '../../text/unwrapLines';
+import { getWidth } from '../../text/lineFeatures';
 import type { Box, OcrLine } from '../types';
 import { convertToBox, convertToRectangle, sliceRectangle } from './frame';
 import type { Frame, Rectangle, Word } from './types';

@@ -33,9 +33,9 @@ test('scores each sentence, and gives no score to one that was not reached', () 
   const { wordResults } = scoreReading(TEXT, [5, 7]);
 
   expect(getSentenceScores(TEXT, wordResults)).toEqual([
-    { sentenceIndex: 0, text: 'The cat sat on it', accuracy: 0 },
-    { sentenceIndex: 1, text: 'We ran home', accuracy: 66.7 },
-    { sentenceIndex: 2, text: 'Nobody came', accuracy: null },
+    { sentenceIndex: 0, text: 'The cat sat on it.', accuracy: 0 },
+    { sentenceIndex: 1, text: 'We ran home.', accuracy: 66.7 },
+    { sentenceIndex: 2, text: 'Nobody came.', accuracy: null },
   ]);
 });
 

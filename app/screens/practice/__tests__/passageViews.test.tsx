@@ -33,9 +33,8 @@ function getTextStyle(text) {
   return StyleSheet.flatten(screen.getByText(text).props.style);
 }
 
-async function setSwitch(label, isOn) {
-  fireEvent(screen.getByRole('switch', { name: label }), 'valueChange', isOn);
-  await advanceTime();
+function toggleSwitch(label) {
+  return press(label, 'switch');
 }
 
 describe('Photo Overlay', () => {
@@ -148,7 +147,7 @@ describe('reading aids', () => {
     const defaultStyle = getTextStyle('cat');
     await press('Reading aids');
     await press('Huge', 'radio');
-    await setSwitch('Wider spacing', true);
+    await toggleSwitch('Wider spacing');
 
     await relaunchAfterCrash(device);
     await press(/^Cat story,/);
@@ -161,7 +160,7 @@ describe('reading aids', () => {
     await openPassage();
     const defaultColor = getTextStyle('cat').color;
     await press('Reading aids');
-    await setSwitch('Sentence focus', true);
+    await toggleSwitch('Sentence focus');
     await press('Close reading aids');
 
     await press('Read');
@@ -178,7 +177,7 @@ describe('reading aids', () => {
     expect(await screen.findByText(annotation)).toBeOnTheScreen();
 
     await press('Reading aids');
-    await setSwitch(label, false);
+    await toggleSwitch(label);
 
     expect(screen.queryByText(annotation)).toBeNull();
   });

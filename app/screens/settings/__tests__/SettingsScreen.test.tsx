@@ -78,7 +78,7 @@ test.each([
   await addPassage(device);
   await openSettings(device);
 
-  await changeControl('Haptics', 'valueChange', isOn);
+  if (!isOn) await press('Haptics', 'switch');
   await openTab('My Texts');
   await press(/^Cat story/);
   await press('Read');

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '../components/AppText';
-import { CircleButton } from '../components/CircleButton';
+
 import { LinearProgress } from '../components/LinearProgress';
 import { Column, Row } from '../components/Stack';
 
@@ -10,7 +10,7 @@ interface ProgressHeaderProps {
   subtitle: string;
   /** From 0 to 1. */
   progress: number;
-  onBack: () => void;
+  leading: ReactNode;
   /** Buttons at the end of the row. */
   children?: ReactNode;
 }
@@ -19,13 +19,13 @@ export function ProgressHeader({
   title,
   subtitle,
   progress,
-  onBack,
+  leading,
   children,
 }: ProgressHeaderProps): ReactElement {
   return (
     <Column gap="md">
       <Row>
-        <CircleButton label="Back" icon="arrow-back" onPress={onBack} />
+        {leading}
         <Column isFlexible>
           <AppText variant="strong" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {title}

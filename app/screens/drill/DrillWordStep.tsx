@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
+import { BackButton } from '../../components/BackButton';
 import { ListeningBar } from '../../components/ListeningBar';
 import { RecognizerNotice } from '../../components/RecognizerNotice';
 import { SpeakButtons } from '../../components/SpeakButtons';
@@ -14,7 +15,7 @@ import {
   ScrollContent,
 } from '../../design-system';
 import type { MissedWord } from '../../domain/sessions/session';
-import { useAppNavigation } from '../../navigators/routes';
+
 import type { DrillState } from '../../stores/drill/createDrillStore';
 import { isReadingBlocked, useSpeechSupport } from '../../stores/queries/speechQueries';
 import { useModelVoice } from '../../stores/useModelVoice';
@@ -33,7 +34,6 @@ export function DrillWordStep({
   wordIndex,
   wordCount,
 }: DrillWordStepProps): ReactElement {
-  const navigation = useAppNavigation();
   const { word, language } = missedWord;
   const { startAttempt, stopAttempt, goToNextWord } = store.getState();
   const phase = useStore(store, (state) => state.phase);
@@ -66,7 +66,7 @@ export function DrillWordStep({
           title="Missed words"
           subtitle={`Word ${wordIndex + 1} of ${wordCount}`}
           progress={(wordIndex + 1) / wordCount}
-          onBack={() => navigation.goBack()}
+          leading={<BackButton />}
         >
           <CircleButton label="Skip" icon="play-skip-forward" onPress={goToNextWord} />
         </ProgressHeader>

@@ -1,23 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { ACCENT_NAMES, formatTokenCount, LANGUAGE_NAMES } from '../../components/labels';
+import { BackButton } from '../../components/BackButton';
 import { CircleButton, ProgressHeader } from '../../design-system';
 import { WEEKLY_SESSION_LIMIT } from '../../domain/premium/allowance';
 import type { Language } from '../../domain/text/language';
-import { useAppNavigation } from '../../navigators/routes';
+import type { TokenRange } from '../../domain/text/types';
 import type { Practice } from '../../stores/practice/createPractice';
 import { getCurrentToken, isInSession } from '../../stores/practice/practiceState';
 import { useRemainingSessions } from '../../stores/queries/progressQueries';
 import { useSettings } from '../../stores/settingsStore';
 import type { PracticeView } from './usePracticeView';
-
-interface PracticeHeaderProps {
-  title: string;
-  practice: Practice;
-  view: PracticeView;
-  onOpenAids: () => void;
-}
 
 function useRestingSubtitle(language: Language): string {
   const { accent } = useSettings().settings;
@@ -31,15 +25,24 @@ function useRestingSubtitle(language: Language): string {
     .join(' · ');
 }
 
-export function PracticeHeader({
-  title,
+interface LiveHeaderProps {
+  title: string;
+  restingSubtitle: string;
+  practice: Practice;
+  range: TokenRange;
+  leading: ReactNode;
+  children: ReactNode;
+}
+
+/** Renders at every word. The buttons arrive as elements, so that they do not. */
+function LiveHeader({
+  restingSubtitle,
   practice,
-  view,
-  onOpenAids,
-}: PracticeHeaderProps): ReactElement {
-  const navigation = useAppNavigation();
+  range,
+  ...headerProps
+}: LiveHeaderProps): ReactElement {
   const { store, tokenizedText } = practice;
-  const { tokenStart, tokenEnd } = view.target;
+  const { tokenStart, tokenEnd } = range;
   const phase = useStore(store, (state) => state.phase);
   const isReading = isInSession(phase);
   const completedCount = useStore(store, (state) =>
@@ -47,7 +50,6 @@ export function PracticeHeader({
       ? state.correctCount
       : (getCurrentToken(state, tokenizedText)?.index ?? tokenStart) - tokenStart,
   );
-  const restingSubtitle = useRestingSubtitle(tokenizedText.language);
   const readingSubtitle =
     phase.kind === 'starting'
       ? 'Getting ready…'
@@ -55,10 +57,36 @@ export function PracticeHeader({
 
   return (
     <ProgressHeader
-      title={title}
+      {...headerProps}
       subtitle={isReading ? readingSubtitle : restingSubtitle}
       progress={Math.max(0, completedCount) / (tokenEnd - tokenStart)}
-      onBack={() => navigation.goBack()}
+    />
+  );
+}
+
+interface PracticeHeaderProps {
+  title: string;
+  practice: Practice;
+  view: PracticeView;
+  onOpenAids: () => void;
+}
+
+export function PracticeHeader({
+  title,
+  practice,
+  view,
+  onOpenAids,
+}: PracticeHeaderProps): ReactElement {
+  const isReading = useStore(practice.store, (state) => isInSession(state.phase));
+  const restingSubtitle = useRestingSubtitle(practice.tokenizedText.language);
+
+  return (
+    <LiveHeader
+      title={title}
+      restingSubtitle={restingSubtitle}
+      practice={practice}
+      range={view.target}
+      leading={<BackButton />}
     >
       {view.imageStatus === 'available' && (
         <CircleButton
@@ -69,6 +97,6 @@ export function PracticeHeader({
         />
       )}
       {view.kind === 'text' && <CircleButton label="Reading aids" text="Aa" onPress={onOpenAids} />}
-    </ProgressHeader>
+    </LiveHeader>
   );
 }

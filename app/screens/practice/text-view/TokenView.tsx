@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { useColors } from '../../../design-system';
@@ -19,7 +19,7 @@ interface TokenViewProps {
 }
 
 // A word is a view of its own, because nested text on a phone ignores padding and rounded corners.
-export const TokenView = memo(function TokenView(props: TokenViewProps): ReactElement {
+export function TokenView(props: TokenViewProps): ReactElement {
   const { token, text, mark, isCurrent, isDimmed, options } = props;
   const { styles, wordActions, revealView } = options;
   const { accentText } = useColors();
@@ -49,7 +49,7 @@ export const TokenView = memo(function TokenView(props: TokenViewProps): ReactEl
       {mark === 'next' && <View style={[localStyles.underline, { backgroundColor: accentText }]} />}
     </Pressable>
   );
-});
+}
 
 const localStyles = StyleSheet.create({
   pressed: { opacity: 0.5 },

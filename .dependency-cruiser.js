@@ -70,7 +70,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules|^app/assets/' },
-    exclude: { path: '\\.expo/' },
+    exclude: { path: '\\.expo/|^dev/dist/' },
     tsPreCompilationDeps: true,
     tsConfig: { fileName: 'tsconfig.json' },
     enhancedResolveOptions: {

@@ -6,7 +6,7 @@ const TEST_FILES = ['test/**', '**/__tests__/**'];
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
 module.exports = defineConfig(
-  globalIgnores(['app/assets/dictionary', 'dist', 'ios', 'android', '**/.expo']),
+  globalIgnores(['app/assets/dictionary', '**/dist', 'ios', 'android', '**/.expo']),
   expoConfig,
   {
     // TypeScript and dependency-cruiser check imports; these rules would parse every library again.

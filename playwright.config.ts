@@ -5,6 +5,9 @@ import path from 'node:path';
 const PORT = 8091;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Development checks would dominate the timings, but the tests need their warnings.
+const isTiming = process.argv.includes('timings');
+
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
@@ -33,9 +36,12 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.e2e.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
+    { name: 'timings', testMatch: 'timings.ts' },
   ],
   webServer: {
-    command: `expo start dev --web --port ${PORT}`,
+    command: isTiming
+      ? `expo export --platform web --output-dir dist dev && expo serve dev/dist --port ${PORT}`
+      : `expo start dev --web --port ${PORT}`,
     port: PORT,
     timeout: 180_000,
     env: { CI: '1', BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

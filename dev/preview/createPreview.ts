@@ -77,9 +77,9 @@ export function createPreview(): Services {
       // The app reads permissions again on returning to the foreground.
       document.dispatchEvent(new Event('visibilitychange'));
     },
-    sayWords: (words) => {
+    sayWords: (words, isFinal = true) => {
       recognizer.emitEvent({ type: 'level', level: 0.8 });
-      recognizer.emitTranscript(words, true);
+      recognizer.emitTranscript(words, isFinal);
     },
     loadSampleData: () => loadSampleData(services),
   };

@@ -31,8 +31,8 @@ export const DEFAULT_PREVIEW_OPTIONS: PreviewOptions = {
 /** What the menu and the browser tests call on the app's window. */
 export interface PreviewControls {
   setOptions: (changes: Partial<PreviewOptions>) => void;
-  /** Delivers `words` as one final recognition result. */
-  sayWords: (words: string) => void;
+  /** Delivers `words` as one recognition result, by default a final one. */
+  sayWords: (words: string, isFinal?: boolean) => void;
   /** Stores the sample texts and sessions. They appear after a reload. */
   loadSampleData: () => Promise<void>;
 }

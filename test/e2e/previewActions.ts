@@ -46,7 +46,7 @@ export async function pasteText(page, { text, title, language }) {
   await press(page, /^Paste,/);
   await findControl(page, 'Text', 'textbox').fill(text);
   await findControl(page, 'Title', 'textbox').fill(title);
-  if (language) {
+  if (language && language !== 'English') {
     await press(page, /^Language,/);
     await press(page, language, 'radio');
   }

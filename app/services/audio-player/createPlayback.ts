@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { AudioStatus } from 'expo-audio';
 
+import { clamp } from '../../domain/utils/clamp';
 import type { AudioSession } from '../audio-session/createAudioSession';
 import type { Playback, PlaybackStatus } from './AudioPlayer';
 import { createPartCursor, type RecordingPart } from './createPartCursor';
@@ -45,7 +46,7 @@ export function createPlayback(
   }
 
   function moveTo(positionSec: number, isPlaying: boolean): void {
-    const clampedSec = Math.min(Math.max(positionSec, 0), durationSec);
+    const clampedSec = clamp(positionSec, 0, durationSec);
     requestStatus({ isPlaying: isPlaying && clampedSec < durationSec, positionSec: clampedSec });
   }
 

@@ -1,6 +1,7 @@
 import { createAudioPlayer, type AudioPlayer as NativePlayer } from 'expo-audio';
 
-import { createDeferred, waitForFirst } from '../audio-session/promises';
+import { createDeferred } from '../promises/createDeferred';
+import { waitForFirst } from '../promises/waitForFirst';
 
 const LOAD_TIMEOUT_MS = 5_000;
 const STATUS_INTERVAL_MS = 100;

@@ -1,13 +1,14 @@
 import { Directory, type File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { ANDROID_PCM_FILE_PATTERN } from '../speech-recognizer/recordingFiles';
+
 /** Names in the cache directory, which also holds expo-asset's fonts and dictionary files. */
 const TEMPORARY_NAME_PATTERNS = [
   /^(ImagePicker|ImageManipulator|DocumentPicker|recordings)$/,
   // react-native-pdf-thumbnail's rendered pages.
   /-thumbnail-.+\.jpg$/,
-  // expo-speech-recognition's raw audio on Android.
-  /^temp_.+\.pcm$/,
+  ANDROID_PCM_FILE_PATTERN,
 ];
 
 /** The iOS document picker also leaves a copy of each PDF in `tmp/<bundle identifier>-Inbox`. */

@@ -1,6 +1,7 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import type { Box, ImageSize } from '../../domain/scanning/types';
+import { clamp } from '../../domain/utils/clamp';
 import type { ImageEdit, ImageFile } from './ImageSource';
 
 /** Gives 11 pt text on an A4 page about 30 pixels a character; ML Kit needs 16. */
@@ -14,7 +15,7 @@ interface PixelRange {
 
 /** Returns at least one pixel, within `pixelCount`: Android rejects any other crop. */
 function getPixelRange(start: number, length: number, pixelCount: number): PixelRange {
-  const first = Math.min(Math.max(Math.round(start * pixelCount), 0), pixelCount - 1);
+  const first = clamp(Math.round(start * pixelCount), 0, pixelCount - 1);
   const end = Math.min(Math.round((start + length) * pixelCount), pixelCount);
   return { start: first, length: Math.max(end - first, 1) };
 }

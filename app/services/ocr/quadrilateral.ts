@@ -1,4 +1,5 @@
 import type { Box, ImageSize } from '../../domain/scanning/types';
+import { clamp } from '../../domain/utils/clamp';
 
 export interface Point {
   x: number;
@@ -19,10 +20,6 @@ function getDistance(from: Point, to: Point): number {
 
 function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
-}
-
-function clampFraction(value: number): number {
-  return Math.min(Math.max(value, 0), 1);
 }
 
 /** Returns the part between the fractions `start` and `end` of the longer side. */
@@ -54,8 +51,8 @@ export function getBoundingBox(
   size: ImageSize,
 ): Box {
   const corners = [topLeft, topRight, bottomRight, bottomLeft];
-  const xValues = corners.map(({ x }) => clampFraction(x / size.width));
-  const yValues = corners.map(({ y }) => clampFraction(y / size.height));
+  const xValues = corners.map(({ x }) => clamp(x / size.width, 0, 1));
+  const yValues = corners.map(({ y }) => clamp(y / size.height, 0, 1));
   const x = Math.min(...xValues);
   const y = Math.min(...yValues);
   return { x, y, w: Math.max(...xValues) - x, h: Math.max(...yValues) - y };

@@ -1,7 +1,7 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
 import type { AudioSession } from '../audio-session/createAudioSession';
-import { createDeferred, type Deferred } from '../audio-session/promises';
+import { createDeferred, type Deferred } from '../promises/createDeferred';
 import { createLocaleCatalog } from './createLocaleCatalog';
 import { createRecording } from './createRecording';
 import { createRunExecutor } from './createRunExecutor';

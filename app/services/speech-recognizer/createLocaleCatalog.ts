@@ -2,7 +2,8 @@ import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
 import type { Accent, Language } from '../../domain/text/language';
-import { retryQuery, waitForFirst } from '../audio-session/promises';
+import { retryQuery } from '../promises/retryQuery';
+import { waitForFirst } from '../promises/waitForFirst';
 import { selectLocale } from './selectLocale';
 import type { RecognizerAvailability, SpeechRecognizer } from './SpeechRecognizer';
 

@@ -6,7 +6,8 @@ import {
 } from 'expo-speech-recognition';
 
 import { RECORDING_CATEGORY } from '../audio-session/createAudioSession';
-import { createDeferred, waitForFirst } from '../audio-session/promises';
+import { createDeferred } from '../promises/createDeferred';
+import { waitForFirst } from '../promises/waitForFirst';
 import { observeRun, type RunObserver } from './observeRun';
 import type { RecognitionEvent } from './SpeechRecognizer';
 import { subscribeToInterruptions } from './subscribeToInterruptions';

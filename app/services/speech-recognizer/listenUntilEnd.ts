@@ -1,6 +1,7 @@
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
-import { waitForFirst, type Deferred } from '../audio-session/promises';
+import type { Deferred } from '../promises/createDeferred';
+import { waitForFirst } from '../promises/waitForFirst';
 import { classifyError } from './classifyError';
 import type { Recording } from './createRecording';
 import type { RunExecutor, RunResult } from './createRunExecutor';

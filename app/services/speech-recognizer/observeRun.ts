@@ -3,7 +3,8 @@ import {
   type ExpoSpeechRecognitionErrorEvent,
 } from 'expo-speech-recognition';
 
-import { createDeferred, type Deferred } from '../audio-session/promises';
+import { clamp } from '../../domain/utils/clamp';
+import { createDeferred, type Deferred } from '../promises/createDeferred';
 import type { RecognitionEvent } from './SpeechRecognizer';
 
 const MIN_VOLUME = -2;
@@ -22,7 +23,7 @@ export interface RunObserver {
 
 function getLevel(volume: number): number {
   const level = (volume - MIN_VOLUME) / (MAX_VOLUME - MIN_VOLUME);
-  return Number.isNaN(level) ? 0 : Math.min(Math.max(level, 0), 1);
+  return Number.isNaN(level) ? 0 : clamp(level, 0, 1);
 }
 
 /**

@@ -2,7 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { RecordingOptions } from 'expo-speech-recognition';
 
 const DIRECTORY_NAME = 'recordings';
-const ANDROID_TEMPORARY_FILE_PATTERN = /^temp_.+\.pcm$/;
+/** expo-speech-recognition's raw audio on Android. */
+export const ANDROID_PCM_FILE_PATTERN = /^temp_.+\.pcm$/;
 
 /** Returns undefined if the directory cannot be created, so that the run only listens. */
 export function prepareRecording(fileName: string): RecordingOptions | undefined {
@@ -30,7 +31,7 @@ export function deleteLeftoverFiles(recordingFileNames: readonly string[]): void
     );
     const temporaryFiles = Paths.cache
       .list()
-      .filter((entry) => ANDROID_TEMPORARY_FILE_PATTERN.test(entry.name));
+      .filter((entry) => ANDROID_PCM_FILE_PATTERN.test(entry.name));
     for (const file of [...recordings, ...temporaryFiles]) {
       if (file.exists) file.delete();
     }

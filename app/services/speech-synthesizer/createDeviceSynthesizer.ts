@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 
 import type { Accent, Language } from '../../domain/text/language';
 import type { AudioSession } from '../audio-session/createAudioSession';
-import { createDeferred, retryQuery, type Deferred } from '../audio-session/promises';
+import { createDeferred, type Deferred } from '../promises/createDeferred';
+import { retryQuery } from '../promises/retryQuery';
 import { selectVoice, type VoiceSelection } from './selectVoice';
 import { speakChunk } from './speakChunk';
 import type { SpeechOutcome, SpeechSynthesizer, Utterance, VoiceStatus } from './SpeechSynthesizer';

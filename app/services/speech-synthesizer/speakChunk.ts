@@ -1,6 +1,7 @@
 import * as Speech from 'expo-speech';
 
-import { createDeferred, waitForFirst, type Deferred } from '../audio-session/promises';
+import { createDeferred, type Deferred } from '../promises/createDeferred';
+import { waitForFirst } from '../promises/waitForFirst';
 import type { SpeechOutcome } from './SpeechSynthesizer';
 import type { Chunk } from './splitIntoChunks';
 

@@ -1,6 +1,5 @@
+import { ASCII_PATTERN } from '../text/characterClasses';
 import { normalizeSpelling } from './normalizeSpelling';
-
-const ASCII_PATTERN = /^[ -~]*$/;
 
 /** Returns the key of `word` in the form and sound tables. Accents are preserved: été is not ete. */
 export function getLookupKey(word: string): string {

@@ -1,4 +1,4 @@
-import { CJK_LETTERS, TOKEN_CHARACTER_PATTERN } from '../text/findTokenRanges';
+import { CJK_LETTERS, HAN_PATTERN, TOKEN_CHARACTER_PATTERN } from '../text/characterClasses';
 import type { Language } from '../text/language';
 import { sliceText } from '../text/ranges';
 import { splitText } from './splitText';
@@ -10,7 +10,7 @@ const SCRIPT_PATTERNS: Record<Language, RegExp> = {
   en: LATIN_PATTERN,
   es: LATIN_PATTERN,
   fr: LATIN_PATTERN,
-  zh: /\p{Script=Han}/u,
+  zh: HAN_PATTERN,
   ja: new RegExp(`[${CJK_LETTERS}]`, 'u'),
   ko: /\p{Script=Hangul}/u,
 };

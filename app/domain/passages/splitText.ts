@@ -1,5 +1,6 @@
+import { TOKEN_CHARACTER_PATTERN } from '../text/characterClasses';
 import { findSentenceEnds } from '../text/findSentenceEnds';
-import { findTokenRanges, TOKEN_CHARACTER_PATTERN } from '../text/findTokenRanges';
+import { findTokenRanges } from '../text/findTokenRanges';
 import type { Language } from '../text/language';
 import type { CharRange } from '../text/types';
 import { MAXIMUM_PASSAGE_LENGTH } from './passage';

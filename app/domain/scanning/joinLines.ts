@@ -1,15 +1,9 @@
-import { getLineJoint } from '../text/getLineJoint';
 import type { Language } from '../text/language';
+import { terminateLine } from '../text/terminateLine';
 import { unwrapLines } from '../text/unwrapLines';
 import { concatenateTexts } from './concatenateTexts';
 import { removeInlineFurigana } from './removeInlineFurigana';
 import type { BlockLine, PositionedText } from './types';
-
-function terminateLine(line: BlockLine, nextLine: BlockLine, language: Language): string {
-  const joint = getLineJoint(line.text, nextLine.text, language);
-  if (joint === 'removeHyphen') return line.text.slice(0, -1);
-  return joint === 'space' ? `${line.text} ` : line.text;
-}
 
 function concatenateLines(
   lines: readonly BlockLine[],
@@ -20,7 +14,9 @@ function concatenateLines(
     lines.map((line, index) => {
       const nextLine = lines[index + 1];
       if (!nextLine) return line;
-      const text = line.isWrapped ? terminateLine(line, nextLine, language) : line.text + lineBreak;
+      const text = line.isWrapped
+        ? terminateLine(line.text, nextLine.text, language)
+        : line.text + lineBreak;
       return { text, wordBoxes: line.wordBoxes };
     }),
   );

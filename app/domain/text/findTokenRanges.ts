@@ -1,11 +1,6 @@
+import { CJK_LETTERS } from './characterClasses';
 import { isCharacterLanguage, type Language } from './language';
 import type { CharRange } from './types';
-
-/** The body of a character class that matches Chinese and Japanese letters. */
-export const CJK_LETTERS = String.raw`\p{Script=Han}\u3041-\u3096\u309d\u309e\u30a1-\u30fa\u30fc-\u30fe\uff66-\uff9f〆`;
-
-/** Matches any text that has a token. */
-export const TOKEN_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 
 const INTERNAL_SEPARATOR = String.raw`['’‘ʼ](?=\p{L})|(?<=\d)[.,:](?=\d)|(?<=[０-９])[．：](?=[０-９])`;
 

@@ -1,22 +1,22 @@
 import { diffWordsWithSpace, type Change } from 'diff';
 
+import { getCommonPrefixLength } from './getCommonPrefixLength';
+
 /** Bounds the diff's running time, which is quadratic in the number of edits. */
 const MAXIMUM_EDIT_LENGTH = 1_500;
 
-function getCommonLength(maximumLength: number, isEqualAt: (offset: number) => boolean): number {
+function getCommonSuffixLength(first: string, second: string): number {
+  const shorterLength = Math.min(first.length, second.length);
   let length = 0;
-  while (length < maximumLength && isEqualAt(length)) length += 1;
+  while (length < shorterLength && first.at(-1 - length) === second.at(-1 - length)) length += 1;
   return length;
 }
 
 /** Returns the lengths of the start and the end that both texts share, without overlap. */
 function getCommonEnds(first: string, second: string): [prefix: number, suffix: number] {
   const shorterLength = Math.min(first.length, second.length);
-  const prefixLength = getCommonLength(shorterLength, (offset) => first[offset] === second[offset]);
-  const suffixLength = getCommonLength(
-    shorterLength,
-    (offset) => first.at(-1 - offset) === second.at(-1 - offset),
-  );
+  const prefixLength = getCommonPrefixLength(first, second);
+  const suffixLength = getCommonSuffixLength(first, second);
   // Where two blocks start with the same words, the change starts with the line and not after them.
   const lineStart = first.slice(0, prefixLength).lastIndexOf('\n') + 1;
   const start = lineStart + suffixLength >= shorterLength ? lineStart : prefixLength;

@@ -1,4 +1,5 @@
-const ASCII_PATTERN = /^[ -~]*$/;
+import { ASCII_PATTERN } from './characterClasses';
+
 const LATIN_DIACRITIC_PATTERN = /(n\u0303)|[\u0300-\u036f\ufe0f\u20e3]/g;
 
 /**

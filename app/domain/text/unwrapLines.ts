@@ -1,7 +1,7 @@
 import { findLineBreaks, type LineBreak } from './findLineBreaks';
-import { getLineJoint } from './getLineJoint';
 import type { Language } from './language';
 import { getWidth, INTERNAL_SENTENCE_END_PATTERN } from './lineFeatures';
+import { terminateLine } from './terminateLine';
 
 /** Widths are in columns. */
 const MINIMUM_PROSE_WIDTH = 36;
@@ -81,11 +81,7 @@ function joinParagraph(
     if (!lineBreak) return line;
     const isHyphenated = !lineBreak.isBeforeItem && /\p{L}-$/u.test(line.slice(-3));
     const isJoined = isHyphenated || (wrapWidth !== null && isWrapped(lineBreak, wrapWidth));
-    if (!isJoined) return `${line}\n`;
-
-    const joint = getLineJoint(line, lines[index + 1] ?? '', language);
-    if (joint === 'removeHyphen') return line.slice(0, -1);
-    return joint === 'space' ? `${line} ` : line;
+    return isJoined ? terminateLine(line, lines[index + 1] ?? '', language) : `${line}\n`;
   });
   return terminatedLines.join('');
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { convertToHiragana } from '../../../app/domain/dictionary/japanese/kana';
+import { getCommonPrefixLength } from '../../../app/domain/text/getCommonPrefixLength';
 
 export interface IpadicEntry {
   spelling: string;
@@ -66,9 +67,7 @@ export function isProperName(entry: IpadicEntry): boolean {
 
 /** Returns the reading of the entry's dictionary form: のむ for 飲み. */
 export function getBaseReading({ spelling, baseForm, reading }: IpadicEntry): string {
-  let stemLength = 0;
-  while (stemLength < spelling.length && spelling[stemLength] === baseForm[stemLength])
-    stemLength += 1;
+  const stemLength = getCommonPrefixLength(spelling, baseForm);
   return (
     reading.slice(0, reading.length - (spelling.length - stemLength)) + baseForm.slice(stemLength)
   );

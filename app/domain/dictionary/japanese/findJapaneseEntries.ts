@@ -1,3 +1,4 @@
+import { getCommonPrefixLength } from '../../text/getCommonPrefixLength';
 import type { AssetReader } from '../LanguageDictionary';
 import type { DictionaryEntry } from '../types';
 import { deinflectWord, type BaseForm } from './deinflectWord';
@@ -23,8 +24,7 @@ function readKuruStem(ending: string): string {
 
 function inflectReading(word: string, spelling: string, reading: string, isKuru: boolean): string {
   if (isKanaText(word)) return word;
-  let stemLength = 0;
-  while (stemLength < spelling.length && word[stemLength] === spelling[stemLength]) stemLength += 1;
+  const stemLength = getCommonPrefixLength(spelling, word);
   const stemReading = reading.slice(0, reading.length - (spelling.length - stemLength));
   if (!isKuru || !spelling.endsWith('来る')) return stemReading + word.slice(stemLength);
   const ending = word.slice(spelling.length - 1);

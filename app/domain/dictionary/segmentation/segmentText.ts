@@ -1,13 +1,13 @@
-import { CJK_LETTERS, findTokenRanges } from '../../text/findTokenRanges';
+import { CJK_LETTERS, TOKEN_CHARACTER_PATTERN } from '../../text/characterClasses';
+import { findTokenRanges } from '../../text/findTokenRanges';
 import type { CharRange } from '../../text/types';
 import type { WordSegment } from '../types';
 
 const LETTER_RUN_PATTERN = new RegExp(String.raw`([${CJK_LETTERS}]+)\p{M}*`, 'gu');
-const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 
 /** Appends a segment for each Latin word or number between two runs. */
 function appendOtherTokens(segments: WordSegment[], gap: string, gapStart: number): void {
-  if (!WORD_CHARACTER_PATTERN.test(gap)) return;
+  if (!TOKEN_CHARACTER_PATTERN.test(gap)) return;
   for (const { charStart, charEnd } of findTokenRanges(gap, 'en')) {
     segments.push({
       charStart: gapStart + charStart,

@@ -1,9 +1,9 @@
 import { findTokenRanges } from '../../text/findTokenRanges';
+import { getCommonPrefixLength } from '../../text/getCommonPrefixLength';
 import type { Language } from '../../text/language';
 import { normalizeToken } from '../../text/normalizeToken';
 import type { Aligner, Alignment } from '../alignment/createAligner';
 import type { Hypothesis } from '../types';
-import { getCommonPrefixLength } from './getCommonPrefixLength';
 import {
   createNextSegment,
   FIRST_SEGMENT,

@@ -1,9 +1,9 @@
 import { findTokenRanges } from '../../text/findTokenRanges';
+import { getCommonPrefixLength } from '../../text/getCommonPrefixLength';
 import type { Language } from '../../text/language';
 import { normalizeToken } from '../../text/normalizeToken';
 import type { TokenRange } from '../../text/types';
 import type { TextToken } from '../keys/types';
-import { getCommonPrefixLength } from './getCommonPrefixLength';
 
 /** A token's keys depend on what follows it, so this many tokens before a change are replaced. */
 const REPLACED_TOKEN_COUNT = 3;

@@ -1,4 +1,4 @@
-import { CJK_LETTERS } from '../../text/findTokenRanges';
+import { CJK_CHARACTER_CLASS, CJK_LETTERS } from '../../text/characterClasses';
 import { isCharacterLanguage, type Language } from '../../text/language';
 import { getWidth } from '../../text/lineFeatures';
 import { getMedian, getQuantile } from './getQuantile';
@@ -6,9 +6,12 @@ import type { Line, Word } from './types';
 
 /** Words without ascenders are low and stray marks are tall, so neither extreme is the height. */
 const HEIGHT_QUANTILE = 0.7;
-const CJK_CHARACTERS = String.raw`[${CJK_LETTERS}\u3000-\u303f\uff00-\uffef]`;
-const CJK_START_PATTERN = new RegExp(`^${CJK_CHARACTERS}{3}`, 'u');
-const CJK_SPACE_PATTERN = new RegExp(` (?=${CJK_CHARACTERS})|(?<=${CJK_CHARACTERS}) `, 'gu');
+
+const CJK_START_PATTERN = new RegExp(`^${CJK_CHARACTER_CLASS}{3}`, 'u');
+const CJK_SPACE_PATTERN = new RegExp(
+  ` (?=${CJK_CHARACTER_CLASS})|(?<=${CJK_CHARACTER_CLASS}) `,
+  'gu',
+);
 const NARROW_TERMINATOR_PATTERN = new RegExp(`(?<=[${CJK_LETTERS}] ?)[.!?](?!\\.)`, 'gu');
 const WIDE_TERMINATORS: Record<string, string> = { '.': '。', '!': '！', '?': '？' };
 

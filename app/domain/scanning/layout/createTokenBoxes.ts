@@ -1,3 +1,4 @@
+import { TOKEN_CHARACTER_PATTERN } from '../../text/characterClasses';
 import { findTokenRanges } from '../../text/findTokenRanges';
 import type { Language } from '../../text/language';
 import type { CharRange } from '../../text/types';
@@ -63,7 +64,7 @@ export function createTokenBoxes(
   for (const word of line.words) {
     const wordStart = text[wordEnd] === ' ' ? wordEnd + 1 : wordEnd;
     wordEnd = wordStart + word.text.length;
-    if (BLANK_PATTERN.test(word.text) && !/[\p{L}\p{N}]/u.test(word.text)) continue;
+    if (BLANK_PATTERN.test(word.text) && !TOKEN_CHARACTER_PATTERN.test(word.text)) continue;
     const sliceWord = createWordSlicer(word, frame);
     for (let start = wordStart; start < wordEnd && tokens.length > 0;) {
       while ((coverEnds[tokenIndex] ?? Infinity) <= start) tokenIndex += 1;

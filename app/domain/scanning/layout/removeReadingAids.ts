@@ -1,9 +1,9 @@
+import { HAN_PATTERN } from '../../text/characterClasses';
 import type { Language } from '../../text/language';
 import { normalizeToken } from '../../text/normalizeToken';
 import { getHorizontalGap, getVerticalGap } from './frame';
 import type { Line } from './types';
 
-const HAN_PATTERN = /\p{Script=Han}/u;
 const KANA_PATTERN = /[\u3041-\u30ff]/g;
 const PINYIN_PATTERN =
   /^(?:(?:[zcs]h|[b-df-hj-np-tw-z])?(?:[iuv]?(?:a[io]?|ei?|ou?)|[iuv]|iu|ui)(?:ng?|r)?){1,4}$/;

@@ -1,3 +1,4 @@
+import { TOKEN_CHARACTER_PATTERN } from '../../text/characterClasses';
 import type { OcrLine, OcrPage } from '../types';
 import { getCenterY, isOutermost } from './isOutermost';
 
@@ -12,7 +13,7 @@ function getKey(line: OcrLine, page: OcrPage): string | undefined {
   const key = line.text.trim().replace(/^\d+ | \d+$/, '');
   // A repeated sentence is a refrain, and "Lesson 2" after "Lesson 1" is a new heading.
   const isHeading = key !== line.text && !key.includes(' ');
-  return !isHeading && /[\p{L}\p{N}]/u.test(key.slice(-1)) ? key : undefined;
+  return !isHeading && TOKEN_CHARACTER_PATTERN.test(key.slice(-1)) ? key : undefined;
 }
 
 /** Removes the margin lines that repeat on several pages. The first header stays as the title. */

@@ -1,10 +1,7 @@
-import { CJK_LETTERS } from './findTokenRanges';
+import { CJK_CHARACTER_CLASS } from './characterClasses';
 import { isCharacterLanguage, type Language } from './language';
 
-/** How two lines of one paragraph are joined. */
-export type LineJoint = 'space' | 'direct' | 'removeHyphen';
-
-const CJK_PATTERN = new RegExp(String.raw`[${CJK_LETTERS}\u3000-\u303f\uff00-\uffef]`, 'u');
+const CJK_PATTERN = new RegExp(CJK_CHARACTER_CLASS, 'u');
 
 /** Bounds the search for a line's last word, which is quadratic in the searched length. */
 const MAXIMUM_WORD_LENGTH = 48;
@@ -15,17 +12,18 @@ const COMPOUND_PATTERNS: Partial<Record<Language, RegExp>> = {
   fr: /^(?:dix|vingt|trente|quarante|cinquante|soixante|quatre|grand|grands|peut|là|demi|après|celui|celle|ceux|week|rendez)-(?!e$|es$|eur|ir$|ième|aine)|-(?:je|il|ils|elle|elles|nous|vous|moi|toi|là|même|mêmes|t)$|^(?:est|a|y)-(?:ce|on)$|^au-de/,
 };
 
-export function getLineJoint(line: string, nextLine: string, language: Language): LineJoint {
+/** Returns `line` with the ending that joins it to `nextLine`: a space, a hyphen or neither. */
+export function terminateLine(line: string, nextLine: string, language: Language): string {
   if (isCharacterLanguage(language) && CJK_PATTERN.test(line.slice(-1) + nextLine.slice(0, 1))) {
-    return 'direct';
+    return line;
   }
-  if (!/[\p{L}\p{N}][-—]$/u.test(line.slice(-3))) return 'space';
+  if (!/[\p{L}\p{N}][-—]$/u.test(line.slice(-3))) return `${line} `;
 
   const left = /\S+$/.exec(line.slice(-MAXIMUM_WORD_LENGTH))?.[0] ?? '';
   const right = /^\p{Ll}+/u.exec(nextLine)?.[0];
   const isSplitWord = right !== undefined && /^[^-]*\p{L}-$/u.test(left);
-  if (!isSplitWord) return 'direct';
+  if (!isSplitWord) return line;
 
   const spelling = left.replace(/^.*[^\p{L}-]/u, '').toLowerCase() + right;
-  return COMPOUND_PATTERNS[language]?.test(spelling) ? 'direct' : 'removeHyphen';
+  return COMPOUND_PATTERNS[language]?.test(spelling) ? line : line.slice(0, -1);
 }

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   BillingError,
   type Billing,
@@ -10,7 +12,7 @@ export const BILLING_MODES = ['succeed', 'slow', 'unreachable', 'refuse'] as con
 export type BillingMode = (typeof BILLING_MODES)[number];
 
 const SLOW_DELAY_MS = 3_000;
-const DAY_MS = 24 * 60 * 60 * 1000;
+
 const PERIOD_DAYS = { monthly: 30, yearly: 365 };
 
 const PRODUCTS: readonly Product[] = [
@@ -39,7 +41,8 @@ export class FakeBilling implements Billing {
     const product = PRODUCTS.find(({ id }) => id === productId);
     if (!product || this.mode === 'refuse') throw new BillingError('declined');
     this.purchasedProductIds.push(productId);
-    const expiresAt = this.clock.getNow().getTime() + PERIOD_DAYS[product.period] * DAY_MS;
+    const expiresAt =
+      this.clock.getNow().getTime() + PERIOD_DAYS[product.period] * millisecondsInDay;
     this.entitlement = { isPremium: true, expiresAt };
   }
 

@@ -1,6 +1,6 @@
-import { FakeBilling } from '../FakeBilling';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { FakeBilling } from '../FakeBilling';
 
 function createBilling(mode) {
   return Object.assign(new FakeBilling({ getNow: () => new Date(0) }), { mode });
@@ -17,7 +17,10 @@ test.each([
 
   await billing.purchase(product.id);
 
-  expect(await billing.getEntitlement()).toEqual({ isPremium: true, expiresAt: dayCount * DAY_MS });
+  expect(await billing.getEntitlement()).toEqual({
+    isPremium: true,
+    expiresAt: dayCount * millisecondsInDay,
+  });
 });
 
 test('restores nothing without a purchase', async () => {

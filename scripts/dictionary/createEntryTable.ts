@@ -1,6 +1,6 @@
 import type { HeadwordReference, StoredEntry } from '../../app/domain/dictionary/formTables';
 import type { DictionaryEntry } from '../../app/domain/dictionary/types';
-import { groupValues } from './groupValues';
+import { groupValues } from '../../app/domain/utils/groupValues';
 
 /** Returns the records of the entry table, and a function that refers to entries in it. */
 export function createEntryTable(entries: Iterable<DictionaryEntry>): {

@@ -1,7 +1,7 @@
 import { getLookupKey } from '../../app/domain/dictionary/getLookupKey';
 import type { DictionaryEntry } from '../../app/domain/dictionary/types';
 import { isVerb } from '../../app/domain/dictionary/isVerb';
-import { groupValues } from './groupValues';
+import { groupValues } from '../../app/domain/utils/groupValues';
 
 /** The entries of each lookup key, the likeliest first. */
 export type FormIndex = Map<string, DictionaryEntry[]>;

@@ -1,3 +1,4 @@
+import { getTokens } from '../text/ranges';
 import { createAligner } from './alignment/createAligner';
 import { LOOKBEHIND } from './alignment/findNextMatch';
 import { findSubstitutions } from './findSubstitutions';
@@ -6,8 +7,8 @@ import type { Hypothesis, Matcher, MatcherOptions, MatchUpdate } from './types';
 
 /** Creates the matcher for one reading of `options.range`. See docs/matching.md. */
 export function createMatcher(options: MatcherOptions): Matcher {
-  const { tokenStart: rangeStart, tokenEnd: rangeEnd } = options.range;
-  const tokens = options.passage.tokens.slice(rangeStart, rangeEnd);
+  const rangeStart = options.range.tokenStart;
+  const tokens = getTokens(options.passage, options.range);
   const tracker = createSegmentTracker(createAligner(options), options.passage.language);
   const correctIndexes = new Set<number>();
   let nextTokenIndex = rangeStart;

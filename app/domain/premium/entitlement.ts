@@ -1,6 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-const OFFLINE_TRUST_MS = 7 * 24 * 60 * 60 * 1000;
+const OFFLINE_TRUST_MS = 7 * millisecondsInDay;
 
 /** Times are epoch milliseconds. */
 export const entitlementCacheSchema = z.object({

@@ -1,10 +1,10 @@
-import type { LocalDate } from './localDate';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+import type { LocalDate } from './localDate';
 
 /** `Date.parse` reads a date without a time as UTC, where every day has the same length. */
 function getDayNumber(date: LocalDate): number {
-  return Date.parse(date) / DAY_MS;
+  return Date.parse(date) / millisecondsInDay;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { findRangeFrom, hasOverlap, sliceText } from '../text/ranges';
 import type { CharRange, TokenizedText } from '../text/types';
+import { groupValues } from '../utils/groupValues';
 import type { MissedWord, WordResult } from './session';
 
 /** The most characters of a sentence that are kept on each side of a missed word. */
@@ -43,12 +44,12 @@ export function classifyWords(
   wordResults: readonly WordResult[],
   segments: readonly CharRange[],
 ): ClassifiedWords {
-  const resultsByWord = new Map<CharRange, WordResult[]>();
-  for (const result of wordResults) {
-    const segment = findRangeFrom(segments, result.charStart);
-    const range = segment && hasOverlap(segment, result) ? segment : result;
-    resultsByWord.set(range, [...(resultsByWord.get(range) ?? []), result]);
-  }
+  const resultsByWord = groupValues<CharRange, WordResult>(
+    wordResults.map((result) => {
+      const segment = findRangeFrom(segments, result.charStart);
+      return [segment && hasOverlap(segment, result) ? segment : result, result];
+    }),
+  );
 
   const missedWordsByKey = new Map<string, MissedWord>();
   const correctWords: string[] = [];

@@ -1,4 +1,5 @@
 import { includePunctuation, sliceText } from '../text/ranges';
+import { groupValues } from '../utils/groupValues';
 import { getAccuracy } from './formulas';
 import type { WordResult } from './session';
 
@@ -13,12 +14,9 @@ export function getSentenceScores(
   text: string,
   wordResults: readonly WordResult[],
 ): SentenceScore[] {
-  const resultsBySentence = new Map<number, WordResult[]>();
-  for (const result of wordResults) {
-    const results = resultsBySentence.get(result.sentenceIndex) ?? [];
-    results.push(result);
-    resultsBySentence.set(result.sentenceIndex, results);
-  }
+  const resultsBySentence = groupValues(
+    wordResults.map((result) => [result.sentenceIndex, result]),
+  );
 
   return Array.from(resultsBySentence, ([sentenceIndex, results]) => {
     const correctCount = results.filter(({ status }) => status === 'correct').length;

@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { FakeBilling } from '../../../dev/FakeBilling';
 import { BillingError } from '../../services/billing/Billing';
 import { loadPremiumStore } from '../premiumStore';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PRODUCT_ID = 'premium.monthly';
 
 function createServices() {
@@ -16,8 +17,8 @@ function createServices() {
 }
 
 test.each([
-  [7 * DAY_MS, true],
-  [7 * DAY_MS + 1, false],
+  [7 * millisecondsInDay, true],
+  [7 * millisecondsInDay + 1, false],
 ])('launching offline %i ms after the last check sets isPremium to %s', async (time, isPremium) => {
   const services = createServices();
   await (await loadPremiumStore(services)).getState().purchaseProduct(PRODUCT_ID);

@@ -1,6 +1,7 @@
 import { pinyin as findPinyin } from 'pinyin-pro';
 
 import type { PartOfSpeech } from '../../../app/domain/dictionary/types';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import { readGlossary } from '../readGlossary';
 import { inferPartOfSpeech } from './inferPartOfSpeech';
 import { normalizePinyin, type CedictEntry } from './readCedict';
@@ -36,17 +37,16 @@ function listSpellings({ simplified, traditional }: CedictEntry): Set<string> {
 }
 
 function readGlossaryWords(jiebaWords: Map<string, JiebaWord>): Map<string, ChineseWord[]> {
-  const words = new Map<string, ChineseWord[]>();
-  readGlossary('zh').forEach(({ headword, reading, partOfSpeech, definitions }, rank) => {
+  const words = readGlossary('zh').map((entry, rank): ChineseWord => {
+    const { headword, reading, partOfSpeech, definitions } = entry;
     const pinyin = normalizePinyin(headword, reading ?? '');
     if (pinyin.split(' ').length !== headword.length) {
       throw new Error(`Glossary headword ${headword} needs one syllable per character: ${pinyin}`);
     }
     const frequency = Math.max(jiebaWords.get(headword)?.frequency ?? 0, MIN_GLOSSARY_FREQUENCY);
-    const word = { headword, pinyin, partOfSpeech, definitions, frequency, rank };
-    words.set(headword, [...(words.get(headword) ?? []), { ...word, tier: 'glossary' }]);
+    return { headword, pinyin, partOfSpeech, definitions, frequency, rank, tier: 'glossary' };
   });
-  return words;
+  return groupValues(words.map((word) => [word.headword, word]));
 }
 
 /** Dictionaries differ on the neutral tones of a compound, so they are ignored in the comparison. */

@@ -1,4 +1,4 @@
-import { groupValues } from '../groupValues';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import type { ChineseWord } from './collectChineseWords';
 import type { CedictEntry } from './readCedict';
 

@@ -2,8 +2,8 @@ import lemmatizer from 'wink-lemmatizer';
 
 import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
 import { normalizeToken } from '../../../app/domain/text/normalizeToken';
-import { groupValues } from '../groupValues';
 import { parseWordTable } from '../../../app/domain/dictionary/parseWordTable';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 
 type Category = keyof typeof lemmatizer;
 

@@ -1,5 +1,5 @@
 import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
-import { groupValues } from '../groupValues';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import { selectSuitableSenses } from '../selectSuitableSenses';
 import { rankWordNetSenses } from './rankWordNetSenses';
 import { readWordNet, type WordNetSense } from './readWordNet';

@@ -1,5 +1,5 @@
 import type { PartOfSpeech } from '../../../app/domain/dictionary/types';
-import { groupValues } from '../groupValues';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import type { WordNetSense } from './readWordNet';
 
 const ANIMAL_LEXICAL_FILE = 5;

@@ -1,4 +1,4 @@
-import { groupValues } from '../groupValues';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import { convertArpabet } from './englishIpa';
 
 /** Returns the US IPA of every CMUdict word, with its alternative pronunciations. */

@@ -4,10 +4,10 @@ import {
 } from '../../../app/domain/dictionary/french/frenchTables';
 import { splitElision } from '../../../app/domain/dictionary/french/splitElision';
 import { getLookupKey } from '../../../app/domain/dictionary/getLookupKey';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import { createFormAssets } from '../createFormAssets';
 import { createFormIndex } from '../createFormIndex';
 import { createSoundTable } from '../createSoundTable';
-import { groupValues } from '../groupValues';
 import { parseWordTable } from '../../../app/domain/dictionary/parseWordTable';
 import { readGlossary } from '../readGlossary';
 import { readWordList } from '../readWordList';

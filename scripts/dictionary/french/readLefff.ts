@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { getLookupKey } from '../../../app/domain/dictionary/getLookupKey';
 import type { PartOfSpeech } from '../../../app/domain/dictionary/types';
-import { groupValues } from '../groupValues';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 
 export interface LefffForm {
   key: string;

@@ -1,6 +1,6 @@
 import { convertToHiragana, isKanaText } from '../../../app/domain/dictionary/japanese/kana';
 import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
-import { groupValues } from '../groupValues';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import { getBaseReading, isProperName, type IpadicEntry } from './readIpadic';
 
 /** In hundreds of IPADIC's unit. An ordinary noun costs about 55. */

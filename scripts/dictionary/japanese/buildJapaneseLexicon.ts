@@ -4,7 +4,7 @@ import { extractFurigana } from '../../../app/domain/dictionary/japanese/furigan
 import type { JapaneseLexiconAsset } from '../../../app/domain/dictionary/japanese/japaneseAssets';
 import { isKanaText } from '../../../app/domain/dictionary/japanese/kana';
 import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
-import { groupValues } from '../groupValues';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import { packLexicon } from '../segmentation/packLexicon';
 import { applyGlossaryCosts } from './applyGlossaryCosts';
 import { createCompoundVerbEntries } from './createCompoundVerbEntries';

@@ -1,6 +1,6 @@
 import { isKanaText } from '../../../app/domain/dictionary/japanese/kana';
 import type { DictionaryEntry } from '../../../app/domain/dictionary/types';
-import { groupValues } from '../groupValues';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import { getBaseReading, type IpadicEntry } from './readIpadic';
 
 const MIN_VERB_LENGTH = 2;

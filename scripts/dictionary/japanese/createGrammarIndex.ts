@@ -1,7 +1,7 @@
 import type { Conjugation } from '../../../app/domain/dictionary/japanese/japaneseAssets';
 import { convertToHiragana } from '../../../app/domain/dictionary/japanese/kana';
 import type { DictionaryEntry, PartOfSpeech } from '../../../app/domain/dictionary/types';
-import { groupValues } from '../groupValues';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import { isProperName, type IpadicEntry } from './readIpadic';
 
 /** IPADIC's grammar for words that the glossary and JMdict list without it. */

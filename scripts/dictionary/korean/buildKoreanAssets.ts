@@ -5,9 +5,9 @@ import {
   type StemRecord,
 } from '../../../app/domain/dictionary/korean/koreanTables';
 import type { DictionaryEntry, PartOfSpeech } from '../../../app/domain/dictionary/types';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 import { createEntryTable } from '../createEntryTable';
 import { createShards } from '../createShards';
-import { groupValues } from '../groupValues';
 import { readGlossary } from '../readGlossary';
 import type { AssetContents } from '../writeAssets';
 import { conjugateKorean, contractPronoun } from './conjugateKorean';

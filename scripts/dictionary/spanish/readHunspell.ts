@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { groupValues } from '../groupValues';
+import { groupValues } from '../../../app/domain/utils/groupValues';
 
 export interface Hunspell {
   /** Returns the affix flags of `word`, or an empty string if it is not listed. */

@@ -13,8 +13,8 @@ const INVERSION_PATTERN =
 /** Of the elided words, only these can precede a noun, which is then the likeliest: l'été. */
 const NOUN_ELISION_PATTERN = /^(?:l|d|\w*qu)'(?!est$|a$|as$)/;
 
-function isNotNoun({ partOfSpeech }: DictionaryEntry): boolean {
-  return partOfSpeech !== 'noun';
+function isNoun({ partOfSpeech }: DictionaryEntry): boolean {
+  return partOfSpeech === 'noun';
 }
 
 /** Gives the entries of the host word, then the elided word's: "l'ours" is ours, le, la. */
@@ -25,15 +25,15 @@ async function lookUpElision(
 ): Promise<FormLookup> {
   const host = await lookUpFrenchForm(elision.host, assets);
   const ipa = host.ipa && elision.ipa + host.ipa;
-  const nouns = NOUN_ELISION_PATTERN.test(key)
-    ? host.entries.filter((entry) => !isNotNoun(entry))
-    : [];
-  const hostEntries = [...nouns, ...host.entries.filter(isNotNoun)];
+  const nouns = NOUN_ELISION_PATTERN.test(key) ? host.entries.filter(isNoun) : [];
+  const hostEntries = [...nouns, ...host.entries.filter((entry) => !isNoun(entry))];
   if (hostEntries.length === 0) return { ipa, entries: [] };
   const elidedForms = await Promise.all(
     elision.fullForms.map((fullForm) => readForm(fullForm, FRENCH_TABLES, assets)),
   );
-  const elidedEntries = elidedForms.flatMap((form) => form.entries).filter(isNotNoun);
+  const elidedEntries = elidedForms
+    .flatMap((form) => form.entries)
+    .filter((entry) => !isNoun(entry));
   return { ipa, entries: removeDuplicateEntries([...hostEntries, ...elidedEntries]) };
 }
 

@@ -1,3 +1,4 @@
+import { groupValues } from '../../utils/groupValues';
 import {
   createDeinflectionRules,
   type DeinflectionRule,
@@ -17,13 +18,9 @@ let rulesByLastKana: Map<string, DeinflectionRule[]> | undefined;
 
 /** The index is built on first use, so that it costs nothing at launch. */
 function findRules(lastKana: string): DeinflectionRule[] {
-  if (!rulesByLastKana) {
-    rulesByLastKana = new Map();
-    for (const rule of createDeinflectionRules()) {
-      const key = rule.inflected.slice(-1);
-      rulesByLastKana.set(key, [...(rulesByLastKana.get(key) ?? []), rule]);
-    }
-  }
+  rulesByLastKana ??= groupValues(
+    createDeinflectionRules().map((rule) => [rule.inflected.slice(-1), rule]),
+  );
   return rulesByLastKana.get(lastKana) ?? [];
 }
 

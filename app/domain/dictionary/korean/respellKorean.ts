@@ -1,8 +1,10 @@
+import { parsePairs } from '../parsePairs';
+
 /**
  * Sound changes that spelling does not predict, in common words: tense consonants and an inserted
  * ㄴ in compounds, a neutralised coda before a content word, and tensing after a verb stem.
  */
-const RESPELLINGS = new Map(
+const RESPELLINGS = parsePairs(
   [
     '꽃잎:꼰닢 나뭇잎:나문닢 깻잎:깬닢 풀잎:풀맆 솔잎:솔맆 단풍잎:단풍닢 은행잎:은행닢',
     '담요:담뇨 색연필:생년필 한여름:한녀름 집안일:지반닐 큰일:큰닐 별일:별릴 볼일:볼릴',
@@ -19,9 +21,7 @@ const RESPELLINGS = new Map(
     '신다:신따 남다:남따 남고:남꼬 넘다:넘따 넘고:넘꼬 참다:참따',
     '숨다:숨따 숨고:숨꼬 심다:심따 심고:심꼬 감다:감따 감고:감꼬 담다:담따 담고:담꼬',
     '밟다:밥다 밟고:밥고 밟지:밥지 밟는:밥는 닭고기:닥고기 의견란:의견난 생산량:생산냥',
-  ]
-    .flatMap((line) => line.split(' '))
-    .map((pair) => pair.split(':') as [spelling: string, respelling: string]),
+  ].join(' '),
 );
 const RESPELLING_PATTERN = new RegExp(`^(?:${[...RESPELLINGS.keys()].join('|')})`);
 /** The endings -ㄹ게, -ㄹ걸, -ㄹ수록 and -ㄹ지 start with a tense consonant after these syllables. */

@@ -1,3 +1,4 @@
+import { getTokens } from '../../text/ranges';
 import type { TokenRange } from '../../text/types';
 import { createKeyedText } from '../keys/createKeyedText';
 import { createKeyFunctions } from '../keys/createKeyFunctions';
@@ -41,7 +42,7 @@ export function createAligner({ passage, range, pronunciations }: MatcherOptions
     rules,
     pronunciations,
   );
-  const tokens = passage.tokens.slice(range.tokenStart, range.tokenEnd);
+  const tokens = getTokens(passage, range);
   const keyedPassage = createPassage(passage.text, tokens, computePassageKeys, rules);
   const heardKeyCache = new WeakMap<TextToken, readonly MatchKey[]>();
 

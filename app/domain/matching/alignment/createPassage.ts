@@ -1,4 +1,5 @@
 import type { Token } from '../../text/types';
+import { groupValues } from '../../utils/groupValues';
 import { createKeyedText } from '../keys/createKeyedText';
 import type { KeyFunction } from '../keys/types';
 import type { LanguageRules } from '../rules/types';
@@ -8,14 +9,12 @@ import type { Passage } from './types';
 const OCCURRENCES_PER_DIRECTION = 6;
 
 function indexBigrams(tokens: readonly Token[]): Map<string, number[]> {
-  const indexesByBigram = new Map<string, number[]>();
-  tokens.forEach(({ normalized }, index) => {
-    const bigram = `${normalized} ${tokens[index + 1]?.normalized ?? ''}`;
-    const indexes = indexesByBigram.get(bigram);
-    if (indexes) indexes.push(index);
-    else indexesByBigram.set(bigram, [index]);
-  });
-  return indexesByBigram;
+  return groupValues(
+    tokens.map(({ normalized }, index) => [
+      `${normalized} ${tokens[index + 1]?.normalized ?? ''}`,
+      index,
+    ]),
+  );
 }
 
 export function createPassage(

@@ -1,4 +1,5 @@
 import type { PronunciationTable, WordSegment } from '../../dictionary/types';
+import { findRangeFrom, sliceText } from '../../text/ranges';
 import type { Sentence, TokenizedText } from '../../text/types';
 import type { CoveringWord } from '../rules/types';
 
@@ -10,17 +11,17 @@ export function createWordFinder(
   const segmentsBySentence = new Map<Sentence, WordSegment[]>();
 
   return (charIndex) => {
-    const sentence = sentences.find(({ charEnd }) => charIndex < charEnd);
+    const sentence = findRangeFrom(sentences, charIndex);
     if (!sentence) return null;
-    const sentenceText = text.slice(sentence.charStart, sentence.charEnd);
+    const sentenceText = sliceText(text, sentence);
     const segments = segmentsBySentence.get(sentence) ?? pronunciations.segmentWords(sentenceText);
     segmentsBySentence.set(sentence, segments);
 
     const index = charIndex - sentence.charStart;
-    const segment = segments.find(({ charEnd }) => index < charEnd);
+    const segment = findRangeFrom(segments, index);
     if (!segment) return null;
     return {
-      text: sentenceText.slice(segment.charStart, segment.charEnd),
+      text: sliceText(sentenceText, segment),
       offset: index - segment.charStart,
       annotation: segment.annotations.find(({ charStart }) => charStart === index),
     };

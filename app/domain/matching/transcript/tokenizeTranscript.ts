@@ -2,6 +2,7 @@ import { findTokenRanges } from '../../text/findTokenRanges';
 import { getCommonPrefixLength } from '../../text/getCommonPrefixLength';
 import type { Language } from '../../text/language';
 import { normalizeToken } from '../../text/normalizeToken';
+import { containsToken } from '../../text/ranges';
 import type { TokenRange } from '../../text/types';
 import type { TextToken } from '../keys/types';
 
@@ -48,8 +49,8 @@ export function tokenizeTranscript(
     const charEnd = offset + range.charEnd;
     const word = text.slice(charStart, charEnd);
     const token = { text: word, normalized: normalizeToken(word), charStart, charEnd, rawIndex };
-    const isIgnored = ignoredRanges.some(
-      ({ tokenStart, tokenEnd }) => token.rawIndex >= tokenStart && token.rawIndex < tokenEnd,
+    const isIgnored = ignoredRanges.some((ignoredRange) =>
+      containsToken(ignoredRange, token.rawIndex),
     );
     if (!isIgnored) tokens.push(token);
     rawIndex += 1;

@@ -1,15 +1,21 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { entitlementCacheSchema, isPremiumActive } from '../entitlement';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const CHECKED_AT = Date.UTC(2026, 2, 1);
 
 test.each([
-  ['on day 7 offline', null, 7 * DAY_MS, true],
-  ['at the start of day 8 offline', null, 7 * DAY_MS + 1, false],
-  ['on day 8 offline, before it expires', CHECKED_AT + 30 * DAY_MS, 8 * DAY_MS, false],
-  ['just before it expires', CHECKED_AT + DAY_MS, DAY_MS - 1, true],
-  ['when it expires', CHECKED_AT + DAY_MS, DAY_MS, false],
-  ['after the clock is set back', null, -DAY_MS, true],
+  ['on day 7 offline', null, 7 * millisecondsInDay, true],
+  ['at the start of day 8 offline', null, 7 * millisecondsInDay + 1, false],
+  [
+    'on day 8 offline, before it expires',
+    CHECKED_AT + 30 * millisecondsInDay,
+    8 * millisecondsInDay,
+    false,
+  ],
+  ['just before it expires', CHECKED_AT + millisecondsInDay, millisecondsInDay - 1, true],
+  ['when it expires', CHECKED_AT + millisecondsInDay, millisecondsInDay, false],
+  ['after the clock is set back', null, -millisecondsInDay, true],
 ])('evaluates Premium %s', (_name, expiresAt, elapsedMs, expectedResult) => {
   const cache = { isPremium: true, expiresAt, checkedAt: CHECKED_AT };
 

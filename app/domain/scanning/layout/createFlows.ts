@@ -1,9 +1,9 @@
 import { isCharacterLanguage, type Language } from '../../text/language';
+import { getQuantile } from '../../utils/getQuantile';
 import type { OcrLine, OcrPage } from '../types';
 import { createLine } from './createLine';
 import { estimateTilt } from './estimateTilt';
 import { createFrame } from './frame';
-import { getQuantile } from './getQuantile';
 import { readWords } from './readWords';
 import { splitWhere } from '../splitWhere';
 import type { Flow, Line, Word } from './types';

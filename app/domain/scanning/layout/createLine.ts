@@ -1,7 +1,7 @@
 import { CJK_CHARACTER_CLASS, CJK_LETTERS } from '../../text/characterClasses';
 import { isCharacterLanguage, type Language } from '../../text/language';
 import { getWidth } from '../../text/lineFeatures';
-import { getMedian, getQuantile } from './getQuantile';
+import { getMedian, getQuantile } from '../../utils/getQuantile';
 import type { Line, Word } from './types';
 
 /** Words without ascenders are low and stray marks are tall, so neither extreme is the height. */

@@ -1,4 +1,4 @@
-import { getMedian } from './getQuantile';
+import { getMedian } from '../../utils/getQuantile';
 import type { Line } from './types';
 
 /** How many line heights a column may start before its long lines, as a list number does. */

@@ -1,7 +1,7 @@
+import { getMedian } from '../../utils/getQuantile';
 import { splitWhere } from '../splitWhere';
 import { isColumnWide, isCrossing, splitSides } from './findGutter';
 import { getHorizontalGap, getPitches } from './frame';
-import { getMedian } from './getQuantile';
 import { getBodyTypeSize, getTypeSize, isLargerType } from './getTypeSize';
 import type { Line } from './types';
 

@@ -1,5 +1,5 @@
 import { getWidth } from '../../text/lineFeatures';
-import { getMedian } from './getQuantile';
+import { getMedian } from '../../utils/getQuantile';
 import type { Line } from './types';
 
 /** Either measure alone varies with the letters of a line, so sizes are compared by both. */

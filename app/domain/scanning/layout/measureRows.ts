@@ -1,7 +1,7 @@
 import { getWidth, SENTENCE_END_PATTERN } from '../../text/lineFeatures';
+import { getQuantile } from '../../utils/getQuantile';
 import { isColumnWide } from './findGutter';
 import { getPitches } from './frame';
-import { getQuantile } from './getQuantile';
 import { getBodyTypeSize, getTypeSize, isLargerType } from './getTypeSize';
 import type { Line } from './types';
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { createTestDevice } from '../../../../test/harness/createTestDevice';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
@@ -13,7 +14,6 @@ import {
 import { openTab, press, pressTwice } from '../../../../test/harness/userActions';
 import { unavailableBilling } from '../../../services/billing/unavailableBilling';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SLOW_REQUEST_MS = 3_000;
 /** A purchase is followed by a request for the entitlement. */
 const SLOW_PURCHASE_MS = 2 * SLOW_REQUEST_MS;
@@ -168,7 +168,7 @@ describe('offline', () => {
   test('keeps Premium on day 7', async () => {
     await launchOfflineWithPremium();
 
-    await reopenApp(7 * DAY_MS - 60_000);
+    await reopenApp(7 * millisecondsInDay - 60_000);
 
     expect(screen.getByText(PREMIUM_MESSAGE)).toBeOnTheScreen();
   });
@@ -176,7 +176,7 @@ describe('offline', () => {
   test('reverts to the free limits on day 8, and deletes nothing', async () => {
     const device = await launchOfflineWithPremium();
 
-    await reopenApp(7 * DAY_MS + 60_000);
+    await reopenApp(7 * millisecondsInDay + 60_000);
 
     expect(screen.getByText('5 of 5 free sessions left this week')).toBeOnTheScreen();
     expect(countRows(device, 'sessions')).toBe(1);
@@ -185,7 +185,7 @@ describe('offline', () => {
 
   test('regains Premium at the next successful check', async () => {
     const { billing } = await launchOfflineWithPremium();
-    await reopenApp(8 * DAY_MS);
+    await reopenApp(8 * millisecondsInDay);
 
     billing.mode = 'succeed';
     await reopenApp();

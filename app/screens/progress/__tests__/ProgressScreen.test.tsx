@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
 import { Circle, Polyline } from 'react-native-svg';
 
@@ -9,7 +10,6 @@ import { reopenApp } from '../../../../test/harness/reopenApp';
 import { addPassage, addSession, grantPremium } from '../../../../test/harness/seedData';
 import { openTab, press, sayWords } from '../../../../test/harness/userActions';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const HISTORY_ROW = { name: /^Cat story, / };
 
 /** Each of `sessions`, oldest first, has its age in days and the tokens that it missed. */
@@ -57,7 +57,7 @@ test('leads from its empty state to the Library', async () => {
 test('ends the streak on returning after a day without a session', async () => {
   await openProgress(createSessions(1, 0));
 
-  await reopenApp(2 * DAY_MS);
+  await reopenApp(2 * millisecondsInDay);
 
   expect(screen.getByText('0 days')).toBeOnTheScreen();
   expect(screen.getByText('2 days')).toBeOnTheScreen();

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 import type { Bundle } from './exportBundles';
-import { PROJECT_DIRECTORY, runCommand } from './runCommand';
+import { runCommand } from './runCommand';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_MEGABYTES = 6;

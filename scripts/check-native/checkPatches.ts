@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, runCommand } from './runCommand';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { runCommand } from './runCommand';
 
 function readLibraryFile(filePath: string): string {
   return fs.readFileSync(path.join(PROJECT_DIRECTORY, 'node_modules', filePath), 'utf8');

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, runCommand } from './runCommand';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { runCommand } from './runCommand';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'plugins', 'app/assets/images'];
 

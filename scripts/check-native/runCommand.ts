@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import path from 'node:path';
 
-export const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
 const ENVIRONMENT = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
+import { PROJECT_DIRECTORY } from '../projectDirectory';
 
 export const GLOSSARY_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content', 'glossaries');
 export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'app', 'assets', 'dictionary');

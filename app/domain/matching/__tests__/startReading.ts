@@ -1,5 +1,5 @@
 import { createNodeDictionary } from '../../../../scripts/dictionary/createNodeDictionary';
-import { isCharacterLanguage } from '../../text/language';
+import { createPartials } from '../../../../test/fixtures/createPartials';
 import { tokenizeText } from '../../text/tokenizeText';
 import { createMatcher } from '../createMatcher';
 
@@ -27,10 +27,7 @@ export function startReading(text, pronunciations = createEmptyTable('en'), rang
 
   /** Sends one partial result for each word of `transcript`. */
   function sendWordByWord(transcript) {
-    const unitPattern = isCharacterLanguage(passage.language) ? /\S/gu : /\S+/g;
-    for (const unit of transcript.matchAll(unitPattern)) {
-      send(transcript.slice(0, unit.index + unit[0].length), false);
-    }
+    for (const partial of createPartials(transcript, passage.language)) send(partial, false);
   }
 
   const joinTokens = (isCorrect) =>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { PassageBoxes } from '../domain/passages/passage';
 import type { SqlExecutor } from './Database';
-import { insertRows } from './sqlHelpers';
+import { insertRows } from './insertRows';
 
 const boxSchema = z.object({
   imageIndex: z.number(),

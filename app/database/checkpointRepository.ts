@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { SessionCheckpoint } from '../domain/sessions/session';
+import { createJsonSchema } from './createJsonSchema';
 import type { SqlExecutor } from './Database';
 import { sessionBaseSchema } from './sessionSchemas';
-import { createJsonSchema } from './sqlHelpers';
 
 const checkpointSchema = sessionBaseSchema.extend({
   matchTimes: z.array(z.tuple([z.number(), z.number()])).transform((entries) => new Map(entries)),

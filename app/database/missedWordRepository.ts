@@ -4,7 +4,7 @@ import { getWordKey } from '../domain/sessions/classifyWords';
 import type { MissedWord, Session } from '../domain/sessions/session';
 import { LANGUAGES, type Language } from '../domain/text/language';
 import type { SqlExecutor } from './Database';
-import { insertRows } from './sqlHelpers';
+import { insertRows } from './insertRows';
 
 const FREQUENT_WORD_COUNT = 10;
 

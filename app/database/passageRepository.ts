@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { PASSAGE_SOURCES, type Passage } from '../domain/passages/passage';
 import { LANGUAGES } from '../domain/text/language';
+import { createJsonSchema } from './createJsonSchema';
 import type { SqlExecutor } from './Database';
-import { createJsonSchema, insertRows } from './sqlHelpers';
+import { insertRows } from './insertRows';
 
 const passageSchema = z.object({
   id: z.string(),

@@ -4,8 +4,8 @@ import { getAllowanceWeek, isCountedSession } from '../domain/premium/allowance'
 import { WORD_STATUSES, type Session, type WordResult } from '../domain/sessions/session';
 import { getAllowanceUsage } from './allowanceRepository';
 import type { SqlExecutor } from './Database';
+import { insertRows } from './insertRows';
 import { sessionSchema } from './sessionSchemas';
-import { insertRows } from './sqlHelpers';
 
 const wordResultSchema = z.object({
   tokenIndex: z.number(),

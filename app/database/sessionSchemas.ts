@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ACCENTS, LANGUAGES } from '../domain/text/language';
-import { createJsonSchema } from './sqlHelpers';
+import { createJsonSchema } from './createJsonSchema';
 
 /** The fields of `SessionHeader` and `SessionTiming`. */
 export const sessionBaseSchema = z.object({

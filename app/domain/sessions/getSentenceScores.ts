@@ -1,4 +1,5 @@
-import { includePunctuation, sliceText } from '../text/ranges';
+import { includePunctuation } from '../text/includePunctuation';
+import { sliceText } from '../text/ranges';
 import { groupValues } from '../utils/groupValues';
 import { getAccuracy } from './formulas';
 import type { WordResult } from './session';

@@ -1,6 +1,6 @@
+import { getDisplayWidth } from './getDisplayWidth';
 import {
   CLAUSE_END_PATTERN,
-  getWidth,
   ITEM_START_PATTERN,
   QUOTATION_START_PATTERN,
   SENTENCE_END_PATTERN,
@@ -33,7 +33,8 @@ function describeBreak(line: string, nextLine: string, hasSeveralItems: boolean)
     ((isComplete || hasSeveralItems) && isItem(nextLine));
   const isBeforeContinuation = !isBeforeItem && CONTINUATION_PATTERN.test(nextLine);
   return {
-    extendedWidth: getWidth(line) + 1 + getWidth(FIRST_UNIT_PATTERN.exec(nextLine)?.[0] ?? ''),
+    extendedWidth:
+      getDisplayWidth(line) + 1 + getDisplayWidth(FIRST_UNIT_PATTERN.exec(nextLine)?.[0] ?? ''),
     isOpen: !isBeforeItem && (!isComplete || isBeforeContinuation),
     isPunctuated: CLAUSE_END_PATTERN.test(line.slice(-2)),
     isBeforeContinuation,

@@ -1,4 +1,3 @@
-const WIDE_CHARACTER_PATTERN = /[\u3000-\u9fff\uac00-\ud7af\uff00-\uff60]/g;
 export const SENTENCE_END_PATTERN = /[.!?…。！？]["'”’» 」』)]*$/;
 export const INTERNAL_SENTENCE_END_PATTERN = /[\p{L}]{3}[.!?] \p{Lu}|[다요][.!?] |。[^」”]/u;
 export const CLAUSE_END_PATTERN = /[^\p{L}\p{N}-]$/u;
@@ -6,8 +5,3 @@ export const CLAUSE_END_PATTERN = /[^\p{L}\p{N}-]$/u;
 export const ITEM_START_PATTERN =
   /^(?:[-–—•*·●○■▪◦・①-⑳]|\d{1,2}[.)] |\d{1,2}[、．）]|[a-h][.)] |\([a-h\d]\) |\p{Lu}[\p{L} ]{0,15}: |\p{Lo}{1,4}[:：])/u;
 export const QUOTATION_START_PATTERN = /^["“‘«「]/;
-
-/** Returns the width of `line` in columns. A CJK character occupies two. */
-export function getWidth(line: string): number {
-  return line.length + (line.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
-}

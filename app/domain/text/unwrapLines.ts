@@ -1,6 +1,7 @@
 import { findLineBreaks, type LineBreak } from './findLineBreaks';
+import { getDisplayWidth } from './getDisplayWidth';
 import type { Language } from './language';
-import { getWidth, INTERNAL_SENTENCE_END_PATTERN } from './lineFeatures';
+import { INTERNAL_SENTENCE_END_PATTERN } from './lineFeatures';
 import { terminateLine } from './terminateLine';
 
 /** Widths are in columns. */
@@ -27,7 +28,11 @@ function parseParagraph(text: string): Paragraph {
   const lines = text.split('\n');
   // An address cannot be wrapped, so it may exceed the width of the other lines.
   const wrappableLines = lines.filter((line) => !/^https?:\S+$/.test(line));
-  return { lines, breaks: findLineBreaks(lines), width: getMaximum(wrappableLines.map(getWidth)) };
+  return {
+    lines,
+    breaks: findLineBreaks(lines),
+    width: getMaximum(wrappableLines.map(getDisplayWidth)),
+  };
 }
 
 function isFull({ extendedWidth }: LineBreak, width: number, ratio: number): boolean {

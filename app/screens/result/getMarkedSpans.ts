@@ -1,5 +1,5 @@
 import type { WordResult, WordStatus } from '../../domain/sessions/session';
-import { includePunctuation } from '../../domain/text/ranges';
+import { includePunctuation } from '../../domain/text/includePunctuation';
 
 export interface MarkedSpan {
   status: WordStatus;

@@ -1,5 +1,6 @@
 import { findNextMatch } from './findNextMatch';
-import { findPrecedingMatches, findReassignedMatches } from './findPrecedingMatches';
+import { findPrecedingMatches } from './findPrecedingMatches';
+import { findReassignedMatches } from './findReassignedMatches';
 import type { AlignmentNode, Match, TextPair } from './types';
 
 /** A new token can complete a run or a number that began this many tokens earlier. */

@@ -1,6 +1,6 @@
 import { CJK_CHARACTER_CLASS, CJK_LETTERS } from '../../text/characterClasses';
+import { getDisplayWidth } from '../../text/getDisplayWidth';
 import { isCharacterLanguage, type Language } from '../../text/language';
-import { getWidth } from '../../text/lineFeatures';
 import { getMedian, getQuantile } from '../../utils/getQuantile';
 import type { Line, Word } from './types';
 
@@ -36,7 +36,7 @@ export function createLine(words: readonly Word[], language: Language): Line {
   const heights = words.map((word) => word.height);
   // CJK characters are square, which bounds the height of boxes that take in neighbouring ink.
   const maximumHeight = CJK_START_PATTERN.test(text)
-    ? (2 * (right - left)) / getWidth(text)
+    ? (2 * (right - left)) / getDisplayWidth(text)
     : Infinity;
   return {
     text,

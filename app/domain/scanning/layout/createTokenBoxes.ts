@@ -1,11 +1,12 @@
 import { TOKEN_CHARACTER_PATTERN } from '../../text/characterClasses';
 import { findTokenRanges } from '../../text/findTokenRanges';
+import { getDisplayWidth } from '../../text/getDisplayWidth';
 import type { Language } from '../../text/language';
 import type { CharRange } from '../../text/types';
-import { getWidth } from '../../text/lineFeatures';
 import { mergeBoxes } from '../mergeBoxes';
 import type { Box, WordBox } from '../types';
-import { convertToBox, sliceRectangle } from './frame';
+import { convertToBox } from './frame';
+import { sliceRectangle } from './rectangles';
 import type { Frame, Line, Word } from './types';
 
 const OPENING_MARK_PATTERN = /[«“‘「『（(《¿¡]/;
@@ -25,14 +26,14 @@ function getCoverEnd(text: string, token: CharRange, nextToken: CharRange | unde
 
 /** Returns the offset of each character of `text` as a fraction of its printed length. */
 function getFractions(text: string): number[] {
-  const width = getWidth(text);
+  const width = getDisplayWidth(text);
   const isUniform = width === text.length || width === text.length * 2;
   // A final full stop or comma leaves the second half of its cell empty.
   const inkWidth = text.length > 1 && /[。、，]$/.test(text) ? width - 1 : width;
   const fractions = [0];
   let offset = 0;
   for (let index = 0; index < text.length; index += 1) {
-    offset += isUniform ? width / text.length : getWidth(text.charAt(index));
+    offset += isUniform ? width / text.length : getDisplayWidth(text.charAt(index));
     fractions.push(Math.min(1, offset / inkWidth));
   }
   return fractions;

@@ -1,6 +1,7 @@
 import { getMedian } from '../../utils/getQuantile';
 import type { OcrLine } from '../types';
-import { convertToRectangle, getHorizontalGap, sortByRow } from './frame';
+import { convertToRectangle } from './frame';
+import { getHorizontalGap, sortByRow } from './rectangles';
 import type { Frame } from './types';
 
 /** Shorter distances between words, in word heights, measure letter shapes rather than tilt. */

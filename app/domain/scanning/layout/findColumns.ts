@@ -1,7 +1,7 @@
 import { splitWhere } from '../splitWhere';
 import { findGutter, isColumnWide, isCrossing, splitSides } from './findGutter';
 import { findSections } from './findSections';
-import { sortByRow } from './frame';
+import { sortByRow } from './rectangles';
 import type { Frame, Line } from './types';
 
 function splitColumns(lines: readonly Line[]): Line[][] {

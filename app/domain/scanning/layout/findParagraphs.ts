@@ -1,6 +1,6 @@
+import { getDisplayWidth } from '../../text/getDisplayWidth';
 import {
   CLAUSE_END_PATTERN,
-  getWidth,
   INTERNAL_SENTENCE_END_PATTERN,
   ITEM_START_PATTERN,
   QUOTATION_START_PATTERN,
@@ -68,7 +68,8 @@ function isInterrupted(item: Item, column: readonly Row[]): boolean {
   if (!row || row.endsSentence || !row.isFull || /[:：]$/.test(row.line.text)) return false;
   if (item.length > 1) return true;
   const isProse =
-    column.some((other) => other.endsSentence) || getWidth(row.line.text) >= MINIMUM_PROSE_WIDTH;
+    column.some((other) => other.endsSentence) ||
+    getDisplayWidth(row.line.text) >= MINIMUM_PROSE_WIDTH;
   return isProse && row === column.at(-1);
 }
 

@@ -1,8 +1,8 @@
 import { getMedian } from '../../utils/getQuantile';
 import { splitWhere } from '../splitWhere';
 import { isColumnWide, isCrossing, splitSides } from './findGutter';
-import { getHorizontalGap, getPitches } from './frame';
 import { getBodyTypeSize, getTypeSize, isLargerType } from './getTypeSize';
+import { getHorizontalGap, getPitches } from './rectangles';
 import type { Line } from './types';
 
 /** Consecutive rows of a page that are either set in columns or read straight across. */

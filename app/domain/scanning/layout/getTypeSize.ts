@@ -1,4 +1,4 @@
-import { getWidth } from '../../text/lineFeatures';
+import { getDisplayWidth } from '../../text/getDisplayWidth';
 import { getMedian } from '../../utils/getQuantile';
 import type { Line } from './types';
 
@@ -20,7 +20,7 @@ export function getTypeSize({ text, words, left, right, height }: Line): TypeSiz
     const gap = word.left - (words[index - 1]?.right ?? word.left);
     if (gap > minimumGap) length -= gap;
   });
-  return { height, advance: length / getWidth(text.replaceAll(' ', '')) };
+  return { height, advance: length / getDisplayWidth(text.replaceAll(' ', '')) };
 }
 
 /** Returns the size of the longer half of `lines`, which leaves out headings and captions. */

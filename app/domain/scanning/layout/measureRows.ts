@@ -1,8 +1,9 @@
-import { getWidth, SENTENCE_END_PATTERN } from '../../text/lineFeatures';
+import { getDisplayWidth } from '../../text/getDisplayWidth';
+import { SENTENCE_END_PATTERN } from '../../text/lineFeatures';
 import { getQuantile } from '../../utils/getQuantile';
 import { isColumnWide } from './findGutter';
-import { getPitches } from './frame';
 import { getBodyTypeSize, getTypeSize, isLargerType } from './getTypeSize';
+import { getPitches } from './rectangles';
 import type { Line } from './types';
 
 /** A line of a column, and how it relates to its neighbours. */
@@ -56,7 +57,7 @@ function hasCommonEdge(line: Line, otherLine: Line | undefined): boolean {
 
 function getRequiredWidth(nextLine: Line | undefined): number {
   const word = nextLine && FIRST_WORD_PATTERN.exec(nextLine.text)?.[0];
-  return (word ? getWidth(word) : UNKNOWN_WORD_WIDTH) + FIT_TOLERANCE;
+  return (word ? getDisplayWidth(word) : UNKNOWN_WORD_WIDTH) + FIT_TOLERANCE;
 }
 
 /** Returns the right margin of `column`, or Infinity for a list of words, which has none. */

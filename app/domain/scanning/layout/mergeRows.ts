@@ -1,7 +1,7 @@
 import type { Language } from '../../text/language';
 import { createLine } from './createLine';
-import { getHorizontalGap, isSameRow } from './frame';
 import { splitWhere } from '../splitWhere';
+import { getHorizontalGap, isSameRow } from './rectangles';
 import type { Line } from './types';
 
 function isNewRow(line: Line, nextLine: Line): boolean {

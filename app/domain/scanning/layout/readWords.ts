@@ -1,7 +1,8 @@
 import { cleanCharacters } from '../../text/cleanCharacters';
-import { getWidth } from '../../text/lineFeatures';
+import { getDisplayWidth } from '../../text/getDisplayWidth';
 import type { Box, OcrLine } from '../types';
-import { convertToBox, convertToRectangle, sliceRectangle } from './frame';
+import { convertToBox, convertToRectangle } from './frame';
+import { sliceRectangle } from './rectangles';
 import type { Frame, Rectangle, Word } from './types';
 
 function createWord(text: string, hasLeadingSpace: boolean, box: Box, rectangle: Rectangle): Word {
@@ -28,10 +29,10 @@ function locateWords(text: string, line: OcrLine, frame: Frame): Word[] | undefi
 
 function estimateWords(text: string, line: OcrLine, frame: Frame): Word[] {
   const lineRectangle = convertToRectangle(line.box, frame);
-  const lineWidth = getWidth(text);
+  const lineWidth = getDisplayWidth(text);
   let offset = 0;
   return text.split(' ').map((wordText) => {
-    const end = offset + getWidth(wordText);
+    const end = offset + getDisplayWidth(wordText);
     const rectangle = sliceRectangle(lineRectangle, offset / lineWidth, end / lineWidth);
     offset = end + 1;
     return createWord(wordText, true, convertToBox(rectangle, frame), rectangle);

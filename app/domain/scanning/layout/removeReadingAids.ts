@@ -1,7 +1,7 @@
 import { HAN_PATTERN } from '../../text/characterClasses';
 import type { Language } from '../../text/language';
 import { normalizeToken } from '../../text/normalizeToken';
-import { getHorizontalGap, getVerticalGap } from './frame';
+import { getHorizontalGap, getVerticalGap } from './rectangles';
 import type { Line } from './types';
 
 const KANA_PATTERN = /[\u3041-\u30ff]/g;

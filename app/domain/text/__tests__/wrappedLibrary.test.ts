@@ -1,6 +1,6 @@
 import { getLibraryItems } from '../../library/library';
+import { getDisplayWidth } from '../getDisplayWidth';
 import { isCharacterLanguage, LANGUAGES } from '../language';
-import { getWidth } from '../lineFeatures';
 import { normalizeText } from '../normalizeText';
 import { tokenizeText } from '../tokenizeText';
 
@@ -12,7 +12,7 @@ function wrapLine(line, width, language) {
   const pattern = isCharacterLanguage(language) ? CHARACTER_UNIT_PATTERN : WORD_UNIT_PATTERN;
   const lines = [''];
   for (const unit of line.match(pattern) ?? []) {
-    if (getWidth(lines.at(-1) + unit.trimEnd()) > width) lines.push('');
+    if (getDisplayWidth(lines.at(-1) + unit.trimEnd()) > width) lines.push('');
     lines[lines.length - 1] += unit;
   }
   return lines.join('\r\n');

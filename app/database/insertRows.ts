@@ -1,14 +1,4 @@
-import { z } from 'zod';
-
 import type { SqlExecutor } from './Database';
-
-/** Returns the schema of a TEXT column that holds JSON. */
-export function createJsonSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Value> {
-  return z
-    .string()
-    .transform((json): unknown => JSON.parse(json))
-    .pipe(valueSchema);
-}
 
 /**
  * Inserts `rows` with one statement. Each key is a column name, and an array is stored as JSON.

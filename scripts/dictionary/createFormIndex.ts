@@ -17,7 +17,7 @@ const RARE_FORM_RANK_FACTOR = 40;
 interface FormIndexOptions {
   /** Corrects the order for frequent forms that ranks alone get wrong. */
   likeliestHeadwords?: ReadonlyMap<string, readonly string[]>;
-  /** Returns whether `key` is a form of `entry` that should yield to other words. */
+  /** Returns whether `key` is a form of `entry` that should rank below other words. */
   isRareForm?: (key: string, entry: DictionaryEntry) => boolean;
 }
 

@@ -14,7 +14,7 @@ function createInitialState() {
     /** Returns the duration of a file, or undefined if the file is unreadable. */
     getDurationSec: (_uri: string): number | undefined => 10,
     /** While false, a new player neither loads nor fails. */
-    answersLoad: true,
+    respondsToLoad: true,
     /** The players that have not been released. */
     players: [],
   };
@@ -83,6 +83,6 @@ export function createAudioPlayer({ uri }, options) {
     },
   };
   nativeAudio.players.push(player);
-  if (nativeAudio.answersLoad) Promise.resolve().then(loadFile);
+  if (nativeAudio.respondsToLoad) Promise.resolve().then(loadFile);
   return player;
 }

@@ -20,7 +20,7 @@ function createInitialState() {
   return {
     voices: LOCALES.map((locale) => createVoice(locale)),
     /** While false, the engine has been shut down and calls no callback. */
-    answersSpeak: true,
+    respondsToSpeak: true,
     /** The text, options and callbacks of every `speak` call. */
     utterances: [],
     queue: [],
@@ -46,7 +46,7 @@ export const getAvailableVoicesAsync = jest.fn(async () => nativeSynthesizer.voi
 export function speak(text: string, options) {
   const utterance = { text, ...options };
   nativeSynthesizer.utterances.push(utterance);
-  if (!nativeSynthesizer.answersSpeak || text.length > maxSpeechInputLength) return;
+  if (!nativeSynthesizer.respondsToSpeak || text.length > maxSpeechInputLength) return;
   nativeSynthesizer.queue.push(utterance);
   Promise.resolve().then(utterance.onStart);
 }

@@ -26,9 +26,9 @@ function createInitialState() {
     installedLocales: [...LOCALES],
     permission: { granted: true, canAskAgain: true },
     /** While false, `start` waits for `completeStart`. */
-    answersStart: true,
+    respondsToStart: true,
     /** While false, `stop` emits nothing and the microphone stays open. */
-    answersStop: true,
+    respondsToStop: true,
     isMicrophoneOpen: false,
     /** The iOS audio session, which keeps its category after a run. */
     audioSession: { category: 'soloAmbient', mode: 'default' },
@@ -95,10 +95,10 @@ function createFunctions() {
     start: jest.fn((options) => {
       nativeRecognizer.runs.push(options);
       pendingStarts.push(options);
-      if (nativeRecognizer.answersStart) Promise.resolve().then(completeStart);
+      if (nativeRecognizer.respondsToStart) Promise.resolve().then(completeStart);
     }),
     stop: jest.fn(() => {
-      if (nativeRecognizer.answersStop) Promise.resolve().then(endRun);
+      if (nativeRecognizer.respondsToStop) Promise.resolve().then(endRun);
     }),
     abort: jest.fn(() => void Promise.resolve().then(() => failRun('aborted'))),
     getStateAsync: jest.fn(async () =>

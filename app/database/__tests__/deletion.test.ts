@@ -7,17 +7,17 @@ import { listDailyTotals } from '../progressRepository';
 import { findSession } from '../sessionRepository';
 import {
   addPassage,
-  addPractisedPassage,
+  addPracticedPassage,
   addSession,
   countRows,
   openTestDatabase,
 } from './storageHelpers';
 
-test('deleting a passage in a transaction leaves no dependent row, and spares other passages', async () => {
+test('deleting a passage in a transaction leaves no dependent row, and keeps other passages', async () => {
   const database = await openTestDatabase();
-  await addPractisedPassage(database, 'kept');
+  await addPracticedPassage(database, 'kept');
   const rowCounts = await countRows(database);
-  await addPractisedPassage(database, 'deleted');
+  await addPracticedPassage(database, 'deleted');
 
   await database.runTransaction((transaction) => deletePassageRows(transaction, 'deleted'));
 
@@ -30,7 +30,7 @@ test('deleting a passage in a transaction leaves no dependent row, and spares ot
 
 test('deleting a passage keeps its session, the charts and the allowance', async () => {
   const database = await openTestDatabase();
-  const session = await addPractisedPassage(database, 'deleted');
+  const session = await addPracticedPassage(database, 'deleted');
 
   await deletePassageRows(database, 'deleted');
 
@@ -45,8 +45,8 @@ test('deleting a passage keeps its session, the charts and the allowance', async
 
 test('lists the images and recordings of one passage', async () => {
   const database = await openTestDatabase();
-  await addPractisedPassage(database, 'first');
-  await addPractisedPassage(database, 'second');
+  await addPracticedPassage(database, 'first');
+  await addPracticedPassage(database, 'second');
 
   expect(await listPassagePaths(database, 'first')).toEqual([
     'images/first.jpg',
@@ -57,7 +57,7 @@ test('lists the images and recordings of one passage', async () => {
 test('deleting all rows leaves only the allowance record', async () => {
   const database = await openTestDatabase();
   const emptyCounts = await countRows(database);
-  await addPractisedPassage(database, 'passage');
+  await addPracticedPassage(database, 'passage');
 
   await deleteAllRows(database);
 

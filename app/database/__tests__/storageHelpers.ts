@@ -98,7 +98,7 @@ export async function addSession(executor, overrides = {}) {
 }
 
 /** Adds a passage with one row of every kind that depends on it, and returns its session. */
-export async function addPractisedPassage(executor, id) {
+export async function addPracticedPassage(executor, id) {
   await addPassage(executor, { id, images: [{ path: `images/${id}.jpg`, width: 4, height: 3 }] });
   await insertBoxes(executor, id, BOXES, randomUUID);
   await saveCheckpoint(executor, { ...CHECKPOINT, id: randomUUID(), passageId: id });

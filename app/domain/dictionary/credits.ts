@@ -1,7 +1,7 @@
 export interface DataSourceCredit {
   name: string;
   use: string;
-  licence: string;
+  license: string;
 }
 
 /** The sources of the dictionary assets, for the Credits screen. */
@@ -9,51 +9,51 @@ export const DICTIONARY_CREDITS: readonly DataSourceCredit[] = [
   {
     name: 'Readlark glossaries',
     use: 'Definitions of everyday words in all six languages, written by a language model',
-    licence: 'Part of Readlark',
+    license: 'Part of Readlark',
   },
   {
     name: 'WordNet 3.1, Princeton University',
     use: 'English definitions and irregular forms',
-    licence: 'WordNet licence',
+    license: 'WordNet licence',
   },
   {
     name: 'CMU Pronouncing Dictionary, Carnegie Mellon University',
     use: 'American English pronunciation',
-    licence: 'BSD-style licence',
+    license: 'BSD-style licence',
   },
   {
     name: 'eSpeak NG',
     use: 'British English and French pronunciation',
-    licence: 'GPL 3.0 (only its output is in the app)',
+    license: 'GPL 3.0 (only its output is in the app)',
   },
-  { name: 'wink-lemmatizer', use: 'English word forms', licence: 'MIT' },
+  { name: 'wink-lemmatizer', use: 'English word forms', license: 'MIT' },
   {
     name: 'OpenSubtitles 2024 (OPUS) and Wikipedia word lists, from zxcvbn-ts',
     use: 'Choice and order of English and French words',
-    licence: 'ODC-BY 1.0 (OpenSubtitles); CC BY-SA 4.0 (Wikipedia)',
+    license: 'ODC-BY 1.0 (OpenSubtitles); CC BY-SA 4.0 (Wikipedia)',
   },
-  { name: 'CC-CEDICT, MDBG', use: 'Chinese definitions and pinyin', licence: 'CC BY-SA 4.0' },
-  { name: 'jieba', use: 'Chinese word frequencies and parts of speech', licence: 'MIT' },
-  { name: 'pinyin-pro', use: 'The usual reading of Chinese characters', licence: 'MIT' },
+  { name: 'CC-CEDICT, MDBG', use: 'Chinese definitions and pinyin', license: 'CC BY-SA 4.0' },
+  { name: 'jieba', use: 'Chinese word frequencies and parts of speech', license: 'MIT' },
+  { name: 'pinyin-pro', use: 'The usual reading of Chinese characters', license: 'MIT' },
   {
     name: 'JMdict and KANJIDIC, Electronic Dictionary Research and Development Group',
     use: 'Japanese definitions and readings',
-    licence: 'CC BY-SA 4.0',
+    license: 'CC BY-SA 4.0',
   },
   {
     name: 'IPADIC, Nara Institute of Science and Technology, from kuromoji.js',
     use: 'Japanese word boundaries, readings and parts of speech',
-    licence: 'IPADIC licence; Apache 2.0',
+    license: 'IPADIC licence; Apache 2.0',
   },
   {
     name: 'Lefff 3.4, Benoît Sagot',
     use: 'French word forms',
-    licence: 'LGPL for Linguistic Resources',
+    license: 'LGPL for Linguistic Resources',
   },
   {
     name: 'Spanish spelling dictionary, Santiago Bosio and contributors',
     use: 'Spanish word forms',
-    licence: 'MPL 1.1',
+    license: 'MPL 1.1',
   },
-  { name: 'spanish-verbs, RosaeNLG', use: 'Irregular Spanish verbs', licence: 'Apache 2.0' },
+  { name: 'spanish-verbs, RosaeNLG', use: 'Irregular Spanish verbs', license: 'Apache 2.0' },
 ];

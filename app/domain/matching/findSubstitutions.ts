@@ -1,9 +1,9 @@
 import type { Alignment } from './alignment/createAligner';
 import type { TextToken } from './keys/types';
 
-/** Beyond this difference in length, a gap is a skipped line or side talk. */
+/** Beyond this difference in length, a gap is a skipped line or unrelated speech. */
 const MAX_LENGTH_DIFFERENCE = 3;
-/** More unmatched words than this after the last match are side talk. */
+/** More unmatched words than this after the last match are unrelated speech. */
 const MAX_TRAILING_COUNT = 4;
 const HESITATION_PATTERN = /^(?:u+[mh]+|erm?|hm+|e+u?h|嗯|呃|음)$/;
 
@@ -72,8 +72,8 @@ function getTrailingGap(alignment: Alignment, tokenCount: number): Gap {
   const tokenStart = lastNode.tokenEnd;
   const tokenEnd = tokenStart + heardTokens.length;
   if (hasMatch) {
-    const isSideTalk = heardTokens.length > MAX_TRAILING_COUNT;
-    return { tokenStart, tokenEnd, heardTokens: isSideTalk ? [] : heardTokens };
+    const isUnrelatedSpeech = heardTokens.length > MAX_TRAILING_COUNT;
+    return { tokenStart, tokenEnd, heardTokens: isUnrelatedSpeech ? [] : heardTokens };
   }
   return {
     tokenStart,

@@ -16,8 +16,8 @@ import type { OcrPage, TextBlock } from './types';
 /** A letter, a digit, a gap-fill line, or punctuation that can stand on a line of its own. */
 const CONTENT_PATTERN = /[\p{L}\p{N}_—«»。」』！？]/u;
 
-/** Removes the stray marks that a recogniser finds in pictures and shadows. */
-function removeSpecks(page: OcrPage): OcrPage {
+/** Removes the noise marks that a recogniser finds in pictures and shadows. */
+function removeNoiseLines(page: OcrPage): OcrPage {
   return { ...page, lines: page.lines.filter((line) => CONTENT_PATTERN.test(line.text)) };
 }
 
@@ -39,7 +39,7 @@ function layOutFlow(flow: Flow, imageIndex: number, language: Language): Omit<Te
 
 /** Returns the text blocks of `pages` in reading order. `imageIndex` is the index in `pages`. */
 export function layOutPages(pages: readonly OcrPage[], language: Language): TextBlock[] {
-  return removeRunningHeads(pages.map(removeSpecks).map(removePageNumbers)).flatMap(
+  return removeRunningHeads(pages.map(removeNoiseLines).map(removePageNumbers)).flatMap(
     (page, imageIndex) =>
       createFlows(page, language)
         .flatMap((flow) => layOutFlow(flow, imageIndex, language))

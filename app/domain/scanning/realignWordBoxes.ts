@@ -1,7 +1,7 @@
 import { findTokenRanges } from '../text/findTokenRanges';
 import type { Language } from '../text/language';
 import { concatenateTexts } from './concatenateTexts';
-import { matchTokens } from './realignment/matchTokens';
+import { matchEditedTokens } from './realignment/matchEditedTokens';
 import { transferBoxes } from './realignment/transferBoxes';
 import { slicePositionedText } from './slicePositionedText';
 import type { PositionedText } from './types';
@@ -29,7 +29,10 @@ function getSuffixLength(first: string, second: string): number {
 function realignTokens(original: PositionedText, text: string, language: Language): PositionedText {
   const originalTokens = findTokenRanges(original.text, language);
   const tokens = findTokenRanges(text, language);
-  const matches = matchTokens({ text: original.text, tokens: originalTokens }, { text, tokens });
+  const matches = matchEditedTokens(
+    { text: original.text, tokens: originalTokens },
+    { text, tokens },
+  );
   return { text, wordBoxes: transferBoxes(original.wordBoxes, originalTokens, tokens, matches) };
 }
 
@@ -49,13 +52,13 @@ export function realignWordBoxes(
     original.text.slice(prefixLength),
     editedText.slice(prefixLength),
   );
-  const slice = (charStart: number, charEnd: number): PositionedText =>
+  const sliceOriginal = (charStart: number, charEnd: number): PositionedText =>
     slicePositionedText(original, { charStart, charEnd });
 
   const changedText = editedText.slice(prefixLength, editedText.length - suffixLength);
   return concatenateTexts([
-    slice(0, prefixLength),
-    realignTokens(slice(prefixLength, length - suffixLength), changedText, language),
-    slice(length - suffixLength, length),
+    sliceOriginal(0, prefixLength),
+    realignTokens(sliceOriginal(prefixLength, length - suffixLength), changedText, language),
+    sliceOriginal(length - suffixLength, length),
   ]);
 }

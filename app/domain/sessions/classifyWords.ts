@@ -17,7 +17,7 @@ export function getWordKey(word: string): string {
   return word.toLowerCase().replace(/’/g, "'");
 }
 
-function getContext(passage: TokenizedText, word: CharRange): string {
+function getSentenceExcerpt(passage: TokenizedText, word: CharRange): string {
   const sentence = findRangeFrom(passage.sentences, word.charStart) ?? word;
   const first = findRangeFrom(passage.tokens, word.charStart - CONTEXT_LENGTH) ?? word;
   const last = findRangeFrom(passage.tokens, word.charEnd + CONTEXT_LENGTH) ?? sentence;
@@ -61,7 +61,7 @@ export function classifyWords(
       missedWordsByKey.set(getWordKey(word), {
         word,
         language: passage.language,
-        sentence: getContext(passage, range),
+        sentence: getSentenceExcerpt(passage, range),
         heardText: getHeardWord(results),
       });
     }

@@ -17,27 +17,27 @@ const OTHER_CREDITS: readonly DataSourceCredit[] = [
   {
     name: 'Readlark Library',
     use: 'Original passages, written by a language model',
-    licence: 'Part of Readlark',
+    license: 'Part of Readlark',
   },
   {
     name: 'Inter, by The Inter Project Authors',
     use: 'The typeface',
-    licence: 'SIL Open Font License 1.1',
+    license: 'SIL Open Font License 1.1',
   },
-  { name: 'Ionicons, by Ionic', use: 'The icons', licence: 'MIT' },
+  { name: 'Ionicons, by Ionic', use: 'The icons', license: 'MIT' },
 ];
 
 function CreditList({ credits }: { credits: readonly DataSourceCredit[] }): ReactElement {
   return (
     <RowGroup>
-      {credits.map(({ name, use, licence }) => (
+      {credits.map(({ name, use, license }) => (
         <Column key={name} accessible style={{ padding: SPACING.lg }}>
           <AppText variant="strong">{name}</AppText>
           <AppText variant="secondary" tone="secondaryText">
             {use}
           </AppText>
           <AppText variant="secondary" tone="accentText">
-            {licence}
+            {license}
           </AppText>
         </Column>
       ))}

@@ -45,7 +45,7 @@ async function downloadLanguage(
   );
 }
 
-/** Creates the source of truth for which locales have an on-device model. */
+/** Creates the catalogue of the locales that have an on-device model. */
 export function createLocaleCatalog(): LocaleCatalog {
   let lastResult = NO_LOCALES;
 

@@ -1,7 +1,7 @@
 import type { RecordingOptions } from 'expo-speech-recognition';
 
 import type { RunResult } from './createRunExecutor';
-import { deleteLeftoverFiles, prepareRecording } from './recordingFiles';
+import { deleteUnusedFiles, prepareRecording } from './recordingFiles';
 
 const MAX_DURATION_MS = 10 * 60_000;
 const MIN_PART_DURATION_MS = 1_000;
@@ -46,7 +46,7 @@ export function createRecording(shouldRecord: boolean): Recording {
       return { hasReachedLimit: !hasTimeLeft() };
     },
     finish: () => {
-      deleteLeftoverFiles(fileNames.filter((name) => !uris.some((uri) => uri.endsWith(name))));
+      deleteUnusedFiles(fileNames.filter((name) => !uris.some((uri) => uri.endsWith(name))));
       return uris;
     },
   };

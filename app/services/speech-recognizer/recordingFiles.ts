@@ -24,7 +24,7 @@ export function prepareRecording(fileName: string): RecordingOptions | undefined
 }
 
 /** Deletes the named recordings, and the `temp_*.pcm` file that each Android run can leak. */
-export function deleteLeftoverFiles(recordingFileNames: readonly string[]): void {
+export function deleteUnusedFiles(recordingFileNames: readonly string[]): void {
   try {
     const recordings = recordingFileNames.map(
       (name) => new File(Paths.cache, DIRECTORY_NAME, name),

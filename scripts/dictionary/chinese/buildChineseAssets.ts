@@ -23,7 +23,7 @@ function selectShownWords(words: readonly ChineseWord[]): ChineseWord[] {
   );
 }
 
-function storeWord(spelling: string, word: ChineseWord): StoredChineseEntry {
+function createStoredEntry(spelling: string, word: ChineseWord): StoredChineseEntry {
   const { headword, pinyin, partOfSpeech, definitions } = word;
   return headword === spelling
     ? [pinyin, partOfSpeech, definitions]
@@ -41,7 +41,7 @@ function createRecord(
     headword !== spelling &&
     words.length === simplifiedWords.length &&
     words.every((word, index) => word === simplifiedWords[index]);
-  return isAlias ? headword : words.map((word) => storeWord(spelling, word));
+  return isAlias ? headword : words.map((word) => createStoredEntry(spelling, word));
 }
 
 export function buildChineseAssets(): AssetContents {

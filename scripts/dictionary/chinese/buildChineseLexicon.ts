@@ -20,17 +20,17 @@ function getWordCost(word: ChineseWord, likeliestWord: ChineseWord): number {
 }
 
 /** Returns the words that supply a spelling's readings, with one more for each new variant. */
-function listReadWords(
+function listReadingSources(
   words: readonly ChineseWord[],
   variantPinyins: readonly string[],
 ): ChineseWord[] {
-  const readWords = words.filter((word, index) => index === 0 || word.tier !== 'minor');
+  const sourceWords = words.filter((word, index) => index === 0 || word.tier !== 'minor');
   const variants = [...new Set(variantPinyins)]
-    .filter((pinyin) => readWords.every((word) => word.pinyin !== pinyin))
+    .filter((pinyin) => sourceWords.every((word) => word.pinyin !== pinyin))
     .flatMap((pinyin) =>
       words.slice(0, 1).map((word): ChineseWord => ({ ...word, pinyin, tier: 'minor' })),
     );
-  return [...readWords, ...variants];
+  return [...sourceWords, ...variants];
 }
 
 export function buildChineseLexicon(
@@ -46,7 +46,7 @@ export function buildChineseLexicon(
   }
 
   const entries = [...wordsBySpelling].flatMap(([spelling, words]) =>
-    listReadWords(words, variantReadings.get(spelling) ?? []).map((word) => ({
+    listReadingSources(words, variantReadings.get(spelling) ?? []).map((word) => ({
       spelling,
       reading: word.pinyin.split(' ').map(encodeSyllable).join(''),
       contextId: CHINESE_CONTEXTS.indexOf(getChineseContext(word)),

@@ -28,7 +28,7 @@ function selectEntries(entries: readonly RankedEntry[]): RankedEntry[] {
     .slice(0, MAX_ENTRIES_PER_SPELLING);
 }
 
-function storeEntry(
+function createStoredEntries(
   { spelling, entry, rank }: RankedEntry,
   grammar: GrammarIndex,
 ): StoredJapaneseEntry[] {
@@ -73,7 +73,7 @@ export function buildJapaneseRecords(
   return new Map(
     Array.from(entriesBySpelling, ([spelling, entries]) => [
       spelling,
-      selectEntries(entries).flatMap((entry) => storeEntry(entry, grammar)),
+      selectEntries(entries).flatMap((entry) => createStoredEntries(entry, grammar)),
     ]),
   );
 }

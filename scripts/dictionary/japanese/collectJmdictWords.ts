@@ -29,7 +29,7 @@ function rankVariant(variant: WordVariant): number {
 function findOverrides(word: Word, glossary: ReadonlyMap<string, RankedEntry[]>): RankedEntry[] {
   const findEntries = (spelling: string, reading: string): RankedEntry[] =>
     glossary.get(spelling + convertToHiragana(reading)) ?? [];
-  // Homophones abound, so a shared spelling or reading also needs a shared meaning.
+  // Homophones are common, so a shared spelling or reading also needs a shared meaning.
   const sharesMeaning = ({ entry }: RankedEntry): boolean => {
     const glossWords = listContentWords(word.meanings.flatMap(({ glosses }) => glosses).join(' '));
     return listContentWords(entry.definitions[0] ?? '').some((text) => glossWords.includes(text));
@@ -78,9 +78,9 @@ export function collectJmdictWords(
         spellings.map((spelling) => ({ spelling, entry, rank: rank + ALIAS_RANK_PENALTY })),
       );
     }
-    const isSpeltAsOverride = overrides.some(({ spelling }) => spelling === written);
+    const isSpelledAsOverride = overrides.some(({ spelling }) => spelling === written);
     // A rare reading of a glossary word would only repeat it: かわゆい for 可愛い.
-    if (isSpeltAsOverride && !isCommonVariant(variant)) return [];
+    if (isSpelledAsOverride && !isCommonVariant(variant)) return [];
 
     const definitions = selectJmdictSenses(word, written);
     if (definitions.length === 0) return [];

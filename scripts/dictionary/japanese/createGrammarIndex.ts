@@ -41,7 +41,10 @@ function inferConjugation({ headword, reading, partOfSpeech }: DictionaryEntry):
 export function createGrammarIndex(ipadic: readonly IpadicEntry[]): GrammarIndex {
   const baseEntries = ipadic
     .filter((entry) => entry.spelling === entry.baseForm)
-    .sort((a, b) => Number(isProperName(a)) - Number(isProperName(b)) || a.cost - b.cost);
+    .sort(
+      (first, second) =>
+        Number(isProperName(first)) - Number(isProperName(second)) || first.cost - second.cost,
+    );
   const entriesByWord = groupValues(
     baseEntries.map((entry) => [entry.spelling + entry.reading, entry]),
   );

@@ -11,13 +11,13 @@ const MAX_MEAN_DIFFERENCE = 2.5;
 const MAX_SINGLE_DIFFERENCE = 18;
 
 function isSimilar(first: Int16Array, second: Int16Array): boolean {
-  let budget = MAX_MEAN_DIFFERENCE ** 2 * first.length;
-  for (let index = 0; index < first.length && budget >= 0; index += 1) {
+  let remainingSquaredError = MAX_MEAN_DIFFERENCE ** 2 * first.length;
+  for (let index = 0; index < first.length && remainingSquaredError >= 0; index += 1) {
     const difference = Math.abs((first[index] ?? 0) - (second[index] ?? 0));
     if (difference > MAX_SINGLE_DIFFERENCE) return false;
-    budget -= difference ** 2;
+    remainingSquaredError -= difference ** 2;
   }
-  return budget >= 0;
+  return remainingSquaredError >= 0;
 }
 
 /**

@@ -1,11 +1,11 @@
 import type { CharRange } from '../../text/types';
 import {
   findCheapestPath,
-  UNKNOWN_ENTRY,
+  UNKNOWN_ENTRY_INDEX,
   type Morpheme,
   type UnknownWordModel,
 } from '../segmentation/findCheapestPath';
-import { FALLBACK_COST, findEntries, unpackLexicon } from '../segmentation/lexicon';
+import { FALLBACK_COST, findEntryIndexes, unpackLexicon } from '../segmentation/lexicon';
 import { segmentText } from '../segmentation/segmentText';
 import type { PronunciationTable, RubyAnnotation, WordSegment } from '../types';
 import { applyToneSandhi } from './applyToneSandhi';
@@ -24,9 +24,11 @@ export function createChinesePronunciations(asset: ChineseLexiconAsset): Pronunc
   const lexicon = unpackLexicon(asset.lexicon);
   const pinyinBySyllable = new Map(asset.syllables.map((name) => [name, formatPinyin(name)]));
 
-  function getSyllable(entry: number, charOffset: number): string | undefined {
-    if (entry === UNKNOWN_ENTRY) return undefined;
-    const code = lexicon.readings.charCodeAt((lexicon.readingBoundaries[entry] ?? 0) + charOffset);
+  function getSyllable(entryIndex: number, charOffset: number): string | undefined {
+    if (entryIndex === UNKNOWN_ENTRY_INDEX) return undefined;
+    const code = lexicon.readings.charCodeAt(
+      (lexicon.readingBoundaries[entryIndex] ?? 0) + charOffset,
+    );
     return asset.syllables[code - FIRST_SYLLABLE_CODE];
   }
 
@@ -41,15 +43,15 @@ export function createChinesePronunciations(asset: ChineseLexiconAsset): Pronunc
   }
 
   function annotateWord(text: string, word: Morpheme, nextWord?: Morpheme): WordSegment {
-    const { charStart, charEnd, entry } = word;
+    const { charStart, charEnd, entryIndex } = word;
     const annotations: RubyAnnotation[] = [];
     // Sandhi crosses a word boundary only from a one-character word: 一 天, but 统一 了.
     const nextWordSyllable =
-      nextWord && charEnd - charStart === 1 ? getSyllable(nextWord.entry, 0) : undefined;
-    let syllable = getSyllable(entry, 0);
+      nextWord && charEnd - charStart === 1 ? getSyllable(nextWord.entryIndex, 0) : undefined;
+    let syllable = getSyllable(entryIndex, 0);
     for (let index = charStart; index < charEnd && syllable !== undefined; index += 1) {
       const nextSyllable =
-        index + 1 < charEnd ? getSyllable(entry, index + 1 - charStart) : nextWordSyllable;
+        index + 1 < charEnd ? getSyllable(entryIndex, index + 1 - charStart) : nextWordSyllable;
       const printedSyllable = applyToneSandhi(text, index, syllable, nextSyllable);
       const pinyin = pinyinBySyllable.get(printedSyllable) ?? formatPinyin(printedSyllable);
       annotations.push({ charStart: index, charEnd: index + 1, text: pinyin });
@@ -64,20 +66,23 @@ export function createChinesePronunciations(asset: ChineseLexiconAsset): Pronunc
     );
   }
 
-  function getEntryKey(entry: number, length: number): string {
+  function getEntryKey(entryIndex: number, length: number): string {
     let key = '';
-    for (let offset = 0; offset < length; offset += 1) key += getSyllable(entry, offset) ?? '';
+    for (let offset = 0; offset < length; offset += 1) key += getSyllable(entryIndex, offset) ?? '';
     return key;
   }
 
   function getSoundKeys(word: string): string[] {
-    const entries = findEntries(lexicon, word);
-    if (entries.length > 0) {
-      return [...new Set(entries.map((entry) => getEntryKey(entry, word.length)))];
+    const entryIndexes = findEntryIndexes(lexicon, word);
+    if (entryIndexes.length > 0) {
+      return [...new Set(entryIndexes.map((entryIndex) => getEntryKey(entryIndex, word.length)))];
     }
     const parts = findWords(word, { charStart: 0, charEnd: word.length });
-    if (parts.length === 0 || parts.some((part) => part.entry === UNKNOWN_ENTRY)) return [];
-    return [parts.map((part) => getEntryKey(part.entry, part.charEnd - part.charStart)).join('')];
+    if (parts.length === 0 || parts.some((part) => part.entryIndex === UNKNOWN_ENTRY_INDEX))
+      return [];
+    return [
+      parts.map((part) => getEntryKey(part.entryIndex, part.charEnd - part.charStart)).join(''),
+    ];
   }
 
   return { language: 'zh', getSoundKeys, segmentWords: (text) => segmentText(text, segmentRun) };

@@ -1,6 +1,6 @@
 import type { CharRange } from '../../text/types';
 import type { Morpheme } from '../segmentation/findCheapestPath';
-import { findEntries, unpackLexicon } from '../segmentation/lexicon';
+import { findEntryIndexes, unpackLexicon } from '../segmentation/lexicon';
 import { segmentText } from '../segmentation/segmentText';
 import type { PronunciationTable, WordSegment } from '../types';
 import { createJapaneseSegmenter } from './createJapaneseSegmenter';
@@ -24,17 +24,17 @@ export function createJapanesePronunciations({
     return findWords(text, run).map((word) => annotateWord(text, word));
   }
 
-  function readWord(text: string, word: readonly Morpheme[]): string {
+  function getWordReading(text: string, word: readonly Morpheme[]): string {
     const segment = annotateWord(text, word);
     return spellInKana(text, segment, segment.annotations);
   }
 
   function listHomographs(text: string, { charStart, charEnd }: CharRange): Morpheme[] {
-    return findEntries(lexicon, text.slice(charStart, charEnd)).map((entry) => ({
+    return findEntryIndexes(lexicon, text.slice(charStart, charEnd)).map((entryIndex) => ({
       charStart,
       charEnd,
-      entry,
-      contextId: lexicon.entryContextIds[entry] ?? 0,
+      entryIndex,
+      contextId: lexicon.entryContextIds[entryIndex] ?? 0,
     }));
   }
 
@@ -43,7 +43,7 @@ export function createJapanesePronunciations({
     if (!stem || roles[stem.contextId] !== 'stem') return [];
     return listHomographs(text, stem)
       .filter((homograph) => roles[homograph.contextId] === 'stem')
-      .map((homograph) => readWord(text, [homograph, ...endings]));
+      .map((homograph) => getWordReading(text, [homograph, ...endings]));
   }
 
   function listReadings(text: string): string[] {
@@ -51,9 +51,9 @@ export function createJapanesePronunciations({
     const range = { charStart: 0, charEnd: text.length };
     const words = findWords(text, range);
     return [
-      words.map((word) => readWord(text, word)).join(''),
+      words.map((word) => getWordReading(text, word)).join(''),
       ...(words.length === 1 ? listInflectedReadings(text, words[0]) : []),
-      ...listHomographs(text, range).map((homograph) => readWord(text, [homograph])),
+      ...listHomographs(text, range).map((homograph) => getWordReading(text, [homograph])),
     ].filter(isKanaText);
   }
 

@@ -1,4 +1,4 @@
-import { UNKNOWN_ENTRY, type Morpheme } from '../segmentation/findCheapestPath';
+import { UNKNOWN_ENTRY_INDEX, type Morpheme } from '../segmentation/findCheapestPath';
 import { getEntryReading, type Lexicon } from '../segmentation/lexicon';
 import type { RubyAnnotation, WordSegment } from '../types';
 import { appendFurigana, extractFurigana, spellInKana } from './furigana';
@@ -6,14 +6,14 @@ import type { MorphemeRole } from './japaneseAssets';
 import {
   convertDigitsToKanji,
   findLeadingNumber,
-  readCountedNumber,
-  readNumber,
+  getCountedNumberReadings,
+  getNumberReading,
 } from './numberReadings';
 
 const TRAILING_DIGITS_PATTERN = /[\d０-９]+(?= ?$)/;
 const FIRST_OF_MONTH_PATTERN = /月[一1１]日$/;
 /** 何 is なん, not なに, before these sounds. */
-const NAN_PATTERN = /^何[だでのとてな]/;
+const NAN_READING_PATTERN = /^何[だでのとてな]/;
 const MAX_DIGIT_COUNT = 6;
 
 /** Returns a function that gives a word's morphemes their furigana. */
@@ -24,8 +24,8 @@ export function createWordAnnotator(
   function annotateMorphemes(text: string, morphemes: readonly Morpheme[]): RubyAnnotation[] {
     const annotations: RubyAnnotation[] = [];
     for (const morpheme of morphemes) {
-      if (morpheme.entry !== UNKNOWN_ENTRY) {
-        appendFurigana(annotations, text, morpheme, getEntryReading(lexicon, morpheme.entry));
+      if (morpheme.entryIndex !== UNKNOWN_ENTRY_INDEX) {
+        appendFurigana(annotations, text, morpheme, getEntryReading(lexicon, morpheme.entryIndex));
       } else if (text[morpheme.charStart] === '々') {
         appendFurigana(annotations, text, morpheme, annotations.at(-1)?.text ?? '');
       }
@@ -34,9 +34,9 @@ export function createWordAnnotator(
   }
 
   /** Returns the reading of kanji numerals and their counter, or of a counter after digits. */
-  function readQuantity(text: string, charStart: number, last: Morpheme): string | null {
+  function getQuantityReading(text: string, charStart: number, last: Morpheme): string | null {
     const number = findLeadingNumber(text.slice(charStart, last.charEnd));
-    if (charStart + number.length === last.charEnd) return readNumber(number);
+    if (charStart + number.length === last.charEnd) return getNumberReading(number);
     if (roles[last.contextId] !== 'counter' || charStart + number.length !== last.charStart) {
       return null;
     }
@@ -46,10 +46,12 @@ export function createWordAnnotator(
     const precedingText = text.slice(Math.max(0, charStart - MAX_DIGIT_COUNT), charStart);
     if (FIRST_OF_MONTH_PATTERN.test(precedingText + number + counter))
       return number ? 'ついたち' : 'たち';
-    if (number) return readCountedNumber(number, counter, reading).join('');
+    if (number) return getCountedNumberReadings(number, counter, reading).join('');
 
     const digits = TRAILING_DIGITS_PATTERN.exec(precedingText)?.[0];
-    return digits ? readCountedNumber(convertDigitsToKanji(digits), counter, reading)[1] : null;
+    return digits
+      ? getCountedNumberReadings(convertDigitsToKanji(digits), counter, reading)[1]
+      : null;
   }
 
   return (text, word) => {
@@ -64,12 +66,12 @@ export function createWordAnnotator(
     };
 
     const [ruby] = segment.annotations;
-    if (ruby?.text === 'なに' && NAN_PATTERN.test(text.slice(charStart, charStart + 2)))
+    if (ruby?.text === 'なに' && NAN_READING_PATTERN.test(text.slice(charStart, charStart + 2)))
       ruby.text = 'なん';
 
     const role = roles[last.contextId];
     if (role !== 'counter' && role !== 'numeral') return segment;
-    const reading = readQuantity(text, charStart, last);
+    const reading = getQuantityReading(text, charStart, last);
     const furigana = reading && extractFurigana(text.slice(charStart, last.charEnd), reading);
     if (furigana) {
       segment.annotations = [];

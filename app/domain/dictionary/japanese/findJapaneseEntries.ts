@@ -17,7 +17,7 @@ export interface JapaneseMatch {
 const INFLECTION_RANK_PENALTY = 2500;
 
 /** 来 is the one kanji whose reading changes with its ending. */
-function readKuruStem(ending: string): string {
+function getKuruStemReading(ending: string): string {
   if (/^(?:る|れば)/.test(ending)) return 'く';
   return /^(?:な(?!がら|さい)|[られさよいずぬんね])/.test(ending) ? 'こ' : 'き';
 }
@@ -28,7 +28,7 @@ function inflectReading(word: string, spelling: string, reading: string, isKuru:
   const stemReading = reading.slice(0, reading.length - (spelling.length - stemLength));
   if (!isKuru || !spelling.endsWith('来る')) return stemReading + word.slice(stemLength);
   const ending = word.slice(spelling.length - 1);
-  return reading.slice(0, -2) + readKuruStem(ending) + ending;
+  return reading.slice(0, -2) + getKuruStemReading(ending) + ending;
 }
 
 function createMatch(word: string, form: BaseForm, stored: StoredJapaneseEntry): JapaneseMatch {

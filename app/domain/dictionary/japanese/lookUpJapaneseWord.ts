@@ -35,7 +35,7 @@ function selectEntries(matches: readonly JapaneseMatch[], best: JapaneseMatch): 
 }
 
 /** Books print animals and emphasised words in katakana (ネコ), and drawls in small kana (ねぇ). */
-async function findRespeltEntries(word: string, assets: AssetReader): Promise<JapaneseMatch[]> {
+async function findRespelledEntries(word: string, assets: AssetReader): Promise<JapaneseMatch[]> {
   const hiragana = convertToHiragana(word.replace(/[ぁぃぅぇぉ]+$/, ''));
   if (hiragana === word || hiragana === '') return [];
   const matches = await findJapaneseEntries(hiragana, assets);
@@ -65,7 +65,7 @@ export async function lookUpJapaneseWord(
   const knownReading = isKanaText(kana) ? kana : null;
 
   let matches = await findJapaneseEntries(word, assets);
-  if (matches.length === 0) matches = await findRespeltEntries(word, assets);
+  if (matches.length === 0) matches = await findRespelledEntries(word, assets);
   const contextReading = annotations.length > 0 ? knownReading : null;
   if (contextReading) matches = sortByReading(matches, contextReading);
   const [bestMatch] = matches;

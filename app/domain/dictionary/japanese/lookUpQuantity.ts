@@ -1,7 +1,7 @@
 import type { AssetReader } from '../LanguageDictionary';
 import type { DictionaryEntry } from '../types';
 import { findJapaneseEntries } from './findJapaneseEntries';
-import { findLeadingNumber, readCountedNumber, readNumber } from './numberReadings';
+import { findLeadingNumber, getCountedNumberReadings, getNumberReading } from './numberReadings';
 
 /** Looks up an unlisted quantity such as 三十五 or 六匹 by its numerals and its counter. */
 export async function lookUpQuantity(
@@ -15,11 +15,11 @@ export async function lookUpQuantity(
     [...new Set(number)].map((numeral) => findJapaneseEntries(numeral, assets)),
   );
   const numeralEntries = numeralMatches.flatMap((matches) => matches[0]?.entry ?? []);
-  if (counter === '') return { reading: readNumber(number), entries: numeralEntries };
+  if (counter === '') return { reading: getNumberReading(number), entries: numeralEntries };
 
   const matches = await findJapaneseEntries(counter, assets);
   const match = matches.find(({ entry }) => entry.partOfSpeech === 'counter') ?? matches[0];
   if (!match) return null;
-  const reading = readCountedNumber(number, counter, match.printedReading).join('');
+  const reading = getCountedNumberReadings(number, counter, match.printedReading).join('');
   return { reading, entries: [match.entry, ...numeralEntries] };
 }

@@ -61,7 +61,7 @@ export function findLeadingNumber(text: string): string {
 }
 
 /** Returns the reading of kanji numerals, with their sound changes: 六百 is ろっぴゃく. */
-export function readNumber(number: string): string {
+export function getNumberReading(number: string): string {
   const readings = [...number].map((numeral) => NUMERAL_READINGS.get(numeral) ?? '');
   for (let index = 1; index < number.length; index += 1) {
     const junction = number.slice(index - 1, index + 1);
@@ -74,7 +74,11 @@ export function readNumber(number: string): string {
 }
 
 /** Returns the readings of `number` and `counter` when spoken together: いっ and ぴき for 一匹. */
-export function readCountedNumber(number: string, counter: string, reading: string): ReadingPair {
+export function getCountedNumberReadings(
+  number: string,
+  counter: string,
+  reading: string,
+): ReadingPair {
   const nativeNumeral = NATIVE_NUMERALS.get(number);
   if (nativeNumeral && NATIVE_COUNTER_PATTERN.test(counter)) return [nativeNumeral, reading];
 
@@ -85,7 +89,7 @@ export function readCountedNumber(number: string, counter: string, reading: stri
   if (nativeReading && (counter.length === 1 || tail)) {
     return `${nativeReading}${tail}`.split('-') as ReadingPair;
   }
-  const numberReading = readNumber(number);
+  const numberReading = getNumberReading(number);
   const lastNumeral = number.slice(-1);
   const lastReading = NUMERAL_READINGS.get(lastNumeral) ?? '';
   const [joinedNumeral, joinedCounter] = joinReadings(

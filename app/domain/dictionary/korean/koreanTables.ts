@@ -3,7 +3,7 @@ import type { ShardedTable } from '../shardedTable';
 
 /** Each kind of stem takes its own endings. The examples are from 먹다 and 살다. */
 export type StemKind =
-  | 'noun' // also pronouns, numbers and names
+  | 'noun' // also pronouns and names
   | 'number'
   | 'counter'
   | 'adverb'
@@ -19,7 +19,7 @@ export type StemKind =
   | 'infinitive' // 먹어, 살아
   | 'past'; // 먹었, 살았
 
-/** `rank` is the entry's position in the glossary, so a lower one is more frequent. */
+/** `rank` is the entry's index in the glossary, so a lower one is more frequent. */
 export type StemRecord = [kind: StemKind, rank: number, ...reference: HeadwordReference];
 
 export const KOREAN_ENTRIES: FormTables['entries'] = { name: 'ko-entries', shardCount: 6 };

@@ -63,7 +63,7 @@ export function rankStems(word: string, stems: readonly Stem[]): Stem[] {
   const getEnding = ({ text }: Stem): string => word.slice(text.length);
   const completeStems = stems.filter((stem) => isCompleteWord(stem, getEnding(stem)));
   const maxLength = Math.max(...completeStems.map(({ text }) => text.length));
-  // A noun with several particles yields to a longer stem: 지나가요 is not 지 + 나 + 가 + 요.
+  // A noun with several particles ranks below a longer stem: 지나가요 is not 지 + 나 + 가 + 요.
   const isPlausible = (stem: Stem): boolean =>
     isConjugated(stem) || stem.text.length === maxLength || getEnding(stem).length === 1;
   return completeStems

@@ -1,11 +1,11 @@
 import { FALLBACK_COST, findChildNode, NO_NODE, ROOT_NODE, type Lexicon } from './lexicon';
 import type { CharRange } from '../../text/types';
 
-export const UNKNOWN_ENTRY = -1;
+export const UNKNOWN_ENTRY_INDEX = -1;
 
-/** A lexicon entry, or `UNKNOWN_ENTRY`, at a range of the text. */
+/** The index of a lexicon entry, or `UNKNOWN_ENTRY_INDEX`, at a range of the text. */
 export interface Morpheme extends CharRange {
-  entry: number;
+  entryIndex: number;
   contextId: number;
 }
 
@@ -43,7 +43,7 @@ export function findCheapestPath(
   function addNode(
     charStart: number,
     charEnd: number,
-    entry: number,
+    entryIndex: number,
     contextId: number,
     cost: number,
   ): LatticeNode {
@@ -59,7 +59,7 @@ export function findCheapestPath(
     }
     const pathCost = lowestCost + cost;
     const sibling = nodesByEnd[charEnd - runStart] ?? null;
-    const node = { charStart, charEnd, entry, contextId, pathCost, previous, sibling };
+    const node = { charStart, charEnd, entryIndex, contextId, pathCost, previous, sibling };
     nodesByEnd[charEnd - runStart] = node;
     return node;
   }
@@ -70,19 +70,19 @@ export function findCheapestPath(
     for (let charEnd = charStart + 1; charEnd <= runEnd; charEnd += 1) {
       trieNode = findChildNode(lexicon, trieNode, text.charCodeAt(charEnd - 1));
       if (trieNode === NO_NODE) break;
-      const firstEntry = entryBoundaries[trieNode] ?? 0;
+      const firstEntryIndex = entryBoundaries[trieNode] ?? 0;
       const entryEnd = entryBoundaries[trieNode + 1] ?? 0;
-      for (let entry = firstEntry; entry < entryEnd; entry += 1) {
-        const cost = entryCosts[entry] ?? 0;
-        if (cost >= FALLBACK_COST && entry > firstEntry) break;
-        addNode(charStart, charEnd, entry, entryContextIds[entry] ?? 0, cost);
+      for (let entryIndex = firstEntryIndex; entryIndex < entryEnd; entryIndex += 1) {
+        const cost = entryCosts[entryIndex] ?? 0;
+        if (cost >= FALLBACK_COST && entryIndex > firstEntryIndex) break;
+        addNode(charStart, charEnd, entryIndex, entryContextIds[entryIndex] ?? 0, cost);
         hasWord = true;
       }
     }
     return hasWord;
   }
 
-  addNode(runStart, runStart, UNKNOWN_ENTRY, run.precedingContextId, 0);
+  addNode(runStart, runStart, UNKNOWN_ENTRY_INDEX, run.precedingContextId, 0);
   for (let charStart = runStart; charStart < runEnd; charStart += 1) {
     if (nodesByEnd[charStart - runStart] === null) continue;
     const hasWord = addListedWords(charStart);
@@ -91,10 +91,10 @@ export function findCheapestPath(
       charEnd += (text.codePointAt(charStart) ?? 0) > 0xffff ? 2 : 1;
     }
     if (charEnd > charStart) {
-      addNode(charStart, charEnd, UNKNOWN_ENTRY, unknownWords.contextId, unknownWords.cost);
+      addNode(charStart, charEnd, UNKNOWN_ENTRY_INDEX, unknownWords.contextId, unknownWords.cost);
     }
   }
-  return listPath(addNode(runEnd, runEnd, UNKNOWN_ENTRY, run.followingContextId, 0));
+  return listPath(addNode(runEnd, runEnd, UNKNOWN_ENTRY_INDEX, run.followingContextId, 0));
 }
 
 /** Returns the nodes between the start node and `endNode`, in the text's order. */

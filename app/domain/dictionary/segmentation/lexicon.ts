@@ -21,7 +21,7 @@ export interface Lexicon {
   nodeLabels: Int32Array;
   childBoundaries: Int32Array;
   entryBoundaries: Int32Array;
-  /** The root's child for each code unit, which spares the longest binary search. */
+  /** The root's child for each code unit, which avoids the longest binary search. */
   rootChildren: Uint16Array;
   entryContextIds: Int32Array;
   entryCosts: Int32Array;
@@ -74,20 +74,27 @@ export function findChildNode(lexicon: Lexicon, node: number, codeUnit: number):
 }
 
 /** Returns the indexes of the entries spelt exactly `spelling`, the cheapest first. */
-export function findEntries(lexicon: Lexicon, spelling: string): number[] {
+export function findEntryIndexes(lexicon: Lexicon, spelling: string): number[] {
   let node = ROOT_NODE;
   for (let index = 0; index < spelling.length; index += 1) {
     node = findChildNode(lexicon, node, spelling.charCodeAt(index));
     if (node === NO_NODE) return [];
   }
-  const entries: number[] = [];
+  const entryIndexes: number[] = [];
   const entryEnd = lexicon.entryBoundaries[node + 1] ?? 0;
-  for (let entry = lexicon.entryBoundaries[node] ?? 0; entry < entryEnd; entry += 1) {
-    entries.push(entry);
+  for (
+    let entryIndex = lexicon.entryBoundaries[node] ?? 0;
+    entryIndex < entryEnd;
+    entryIndex += 1
+  ) {
+    entryIndexes.push(entryIndex);
   }
-  return entries;
+  return entryIndexes;
 }
 
-export function getEntryReading({ readings, readingBoundaries }: Lexicon, entry: number): string {
-  return readings.slice(readingBoundaries[entry], readingBoundaries[entry + 1]);
+export function getEntryReading(
+  { readings, readingBoundaries }: Lexicon,
+  entryIndex: number,
+): string {
+  return readings.slice(readingBoundaries[entryIndex], readingBoundaries[entryIndex + 1]);
 }

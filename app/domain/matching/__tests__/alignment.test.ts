@@ -16,7 +16,7 @@ describe('reading in order', () => {
   test('ignores case and punctuation', () => {
     const reading = startReading('“Stop!” said Tom.');
 
-    reading.say('stop, Said tom');
+    reading.sendSegments('stop, Said tom');
 
     expect(reading.getPendingText()).toBe('');
   });
@@ -24,7 +24,7 @@ describe('reading in order', () => {
   test('lets one word skip three tokens, which stay pending', () => {
     const reading = startReading('Red orange yellow green blue indigo violet');
 
-    reading.say('red blue');
+    reading.sendSegments('red blue');
 
     expect(reading.getCorrectText()).toBe('Red blue');
   });
@@ -32,7 +32,7 @@ describe('reading in order', () => {
   test('does not let one word skip four tokens', () => {
     const reading = startReading('Red orange yellow green blue indigo violet');
 
-    reading.say('red indigo');
+    reading.sendSegments('red indigo');
 
     expect(reading.getCorrectText()).toBe('Red');
   });
@@ -40,7 +40,7 @@ describe('reading in order', () => {
   test('accepts the second word at once when the first is misread', () => {
     const reading = startReading('Three birds sang.');
 
-    reading.say('tree birds');
+    reading.sendSegments('tree birds');
 
     expect(reading.getCorrectText()).toBe('birds');
   });
@@ -48,7 +48,7 @@ describe('reading in order', () => {
   test('accepts a word that the reader goes back to correct', () => {
     const reading = startReading('The ship sailed far away.');
 
-    reading.say('the sheep sailed ship far away');
+    reading.sendSegments('the sheep sailed ship far away');
 
     expect(reading.getPendingText()).toBe('');
   });
@@ -56,7 +56,7 @@ describe('reading in order', () => {
   test('accepts a word at once after several failed attempts', () => {
     const reading = startReading('The ship sailed far away.');
 
-    reading.say('the sheep chip sip sheep ship');
+    reading.sendSegments('the sheep chip sip sheep ship');
 
     expect(reading.getCorrectText()).toBe('The ship');
   });
@@ -76,7 +76,7 @@ describe('a range', () => {
   test('credits no token outside it', () => {
     const reading = startReading(STORY, undefined, SECOND_SENTENCE);
 
-    reading.say(STORY);
+    reading.sendSegments(STORY);
 
     expect(reading.getCorrectText()).toBe('She washed it in a rock pool');
   });
@@ -100,7 +100,7 @@ describe('a range', () => {
   test('of one word accepts it after any number of attempts', () => {
     const reading = startReading('through');
 
-    reading.say('true true throw true trough true though through');
+    reading.sendSegments('true true throw true trough true though through');
 
     expect(reading.getCorrectText()).toBe('through');
   });
@@ -118,7 +118,7 @@ describe('nextTokenIndex', () => {
 
   test('stays ahead while a sentence is reread', () => {
     const reading = startReading(STORY);
-    reading.say('Mia found a shell on the beach');
+    reading.sendSegments('Mia found a shell on the beach');
 
     const update = reading.sendPartial('Mia found a shell');
 
@@ -136,7 +136,7 @@ describe('nextTokenIndex', () => {
 
   test('follows the reader back to a skipped sentence', () => {
     const reading = startReading(STORY);
-    reading.say('Mia found a shell on the beach', 'her brother wanted to keep it');
+    reading.sendSegments('Mia found a shell on the beach', 'her brother wanted to keep it');
 
     const update = reading.sendPartial('she washed it in');
 

@@ -21,7 +21,7 @@ test.each([
 ])('reports %s', (_, transcript, expectedTexts) => {
   const reading = startReading(PASSAGE);
 
-  reading.say(transcript);
+  reading.sendSegments(transcript);
 
   expect(getHeardTexts(reading)).toEqual(expectedTexts);
 });
@@ -29,7 +29,7 @@ test.each([
 test('reports a substitution at the end of a segment', () => {
   const reading = startReading(PASSAGE);
 
-  reading.say('the sheep', 'sailed past');
+  reading.sendSegments('the sheep', 'sailed past');
 
   expect(reading.matcher.getHeardText(1)).toBe('sheep');
 });
@@ -47,23 +47,23 @@ test('reports the latest revision', () => {
 test('reports nothing for a word that was then corrected', () => {
   const reading = startReading(PASSAGE);
 
-  reading.say('the sheep sailed ship');
+  reading.sendSegments('the sheep sailed ship');
 
   expect(reading.matcher.getHeardText(1)).toBeNull();
 });
 
-test('reports nothing for long side talk', () => {
+test('reports nothing for long unrelated speech', () => {
   const reading = startReading(`${PASSAGE} Gulls followed it all the way to the harbour.`);
 
-  reading.say('the ship', 'mum can I go and play outside now please');
+  reading.sendSegments('the ship', 'mum can I go and play outside now please');
 
   expect(getHeardTexts(reading).filter(Boolean)).toEqual([]);
 });
 
-test('reports a substitution that side talk follows', () => {
+test('reports a substitution that unrelated speech follows', () => {
   const reading = startReading(PASSAGE);
 
-  reading.say('the sheep', 'mum can I go and play outside now please');
+  reading.sendSegments('the sheep', 'mum can I go and play outside now please');
 
   expect(getHeardTexts(reading).filter(Boolean)).toEqual(['sheep']);
 });
@@ -71,7 +71,7 @@ test('reports a substitution that side talk follows', () => {
 test('uses passage indexes in a range', () => {
   const reading = startReading(PASSAGE, undefined, { tokenStart: 3, tokenEnd: 6 });
 
-  reading.say('past tree islands');
+  reading.sendSegments('past tree islands');
 
   expect(getHeardTexts(reading)).toEqual([null, null, null, null, 'tree', null]);
 });
@@ -87,7 +87,7 @@ describe('in a one-word passage', () => {
   ])('%s: reports %s heard as "%s"', async (language, word, transcript, expectedText) => {
     const reading = startReading(word, await loadPronunciations(language));
 
-    reading.say(transcript);
+    reading.sendSegments(transcript);
 
     expect(getHeardTexts(reading).at(-1)).toBe(expectedText);
   });
@@ -95,7 +95,7 @@ describe('in a one-word passage', () => {
   test('reports the latest attempt', () => {
     const reading = startReading('through');
 
-    reading.say('throw', 'true');
+    reading.sendSegments('throw', 'true');
 
     expect(reading.matcher.getHeardText(0)).toBe('true');
   });

@@ -1,7 +1,7 @@
 import { createEmptyTable, startReading } from './startReading';
 
 const PASSAGE = 'The cat sat on the mat. The dog ran home.';
-const FIRST_NINE = [0, 1, 2, 3, 4, 5, 6, 7, 8];
+const FIRST_NINE_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 
 describe('after a pause', () => {
   test('follows a transcript that resets without a final result', () => {
@@ -9,7 +9,7 @@ describe('after a pause', () => {
 
     ['the cat sat on the mat', 'the', 'the dog ran'].forEach(reading.sendPartial);
 
-    expect(reading.getCorrectIndexes()).toEqual(FIRST_NINE);
+    expect(reading.getCorrectIndexes()).toEqual(FIRST_NINE_INDEXES);
   });
 
   test('waits for the next partial result when a lone word could be a revision', () => {
@@ -62,7 +62,7 @@ describe('after a pause', () => {
     reading.sendFinal('the cat sat on the mat');
     reading.sendPartial(' the dog ran');
 
-    expect(reading.getCorrectIndexes()).toEqual(FIRST_NINE);
+    expect(reading.getCorrectIndexes()).toEqual(FIRST_NINE_INDEXES);
   });
 
   test('follows a cumulative transcript', () => {
@@ -70,7 +70,7 @@ describe('after a pause', () => {
 
     ['the cat sat on the mat', 'the cat sat on the mat the dog ran'].forEach(reading.sendPartial);
 
-    expect(reading.getCorrectIndexes()).toEqual(FIRST_NINE);
+    expect(reading.getCorrectIndexes()).toEqual(FIRST_NINE_INDEXES);
   });
 
   test('does not score a final result again when a cumulative transcript repeats it', () => {
@@ -190,7 +190,7 @@ describe('words heard while the model voice speaks', () => {
     expect(update.correctTokenIndexes).toEqual([0]);
   });
 
-  test('do not count as side talk', () => {
+  test('do not count as unrelated speech', () => {
     const reading = startReading(PASSAGE);
     reading.matcher.ignoreHypothesis({ transcript: PASSAGE, isFinal: false });
 

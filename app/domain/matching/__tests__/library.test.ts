@@ -17,7 +17,7 @@ describe.each(LANGUAGES)('each %s library passage scores 100%%', (language) => {
   test('when it is read a sentence at a time, with an empty table', () => {
     const pendingTexts = texts.map((text) => {
       const reading = startReading(text, createEmptyTable(language));
-      reading.say(
+      reading.sendSegments(
         ...reading.passage.sentences.map(({ charStart, charEnd }) =>
           text.slice(charStart, charEnd),
         ),

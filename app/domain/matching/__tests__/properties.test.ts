@@ -4,7 +4,7 @@ import { isCharacterLanguage, LANGUAGES } from '../../text/language';
 import { loadPronunciations, startReading } from './startReading';
 
 const PARAMETERS = { seed: 20_260_114, numRuns: 150 };
-/** Small vocabularies, so that passages repeat themselves, with the awkward kinds of token. */
+/** Small vocabularies, so that passages repeat themselves, with numerals and contractions. */
 const VOCABULARIES = {
   en: "the cat cat. a every day everyday don't do not two to 2 6:00 o'clock $2.50 20% percent 000",
   es: 'la casa casa. a anotación ola hola 1 uno 2,5 21 000 3.º km y',
@@ -59,7 +59,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
         if (boundary === 'restart') reading.matcher.endSegment();
         if (boundary === 'final' || boundary === 'restart') segmentStart = charEnd;
       }
-      reading.say(passageText.slice(segmentStart));
+      reading.sendSegments(passageText.slice(segmentStart));
 
       expect(reading.getPendingText()).toBe('');
     });

@@ -8,7 +8,7 @@ describe('resynchronising', () => {
   test('follows the reader past a skipped sentence', () => {
     const reading = startReading(STORY);
 
-    reading.say('Mia found a shell on the beach', 'her brother wanted to keep it');
+    reading.sendSegments('Mia found a shell on the beach', 'her brother wanted to keep it');
 
     expect(reading.getPendingText()).toBe(
       'She washed it in a rock pool They carried it home together',
@@ -18,7 +18,7 @@ describe('resynchronising', () => {
   test('credits a skipped sentence that is read later', () => {
     const reading = startReading(STORY);
 
-    reading.say(
+    reading.sendSegments(
       'Mia found a shell on the beach',
       'her brother wanted to keep it',
       'she washed it in a rock pool',
@@ -31,7 +31,7 @@ describe('resynchronising', () => {
   test('credits the first words of a sentence that starts like the skipped one', () => {
     const reading = startReading('We went out. It was cold and very wet. It was time for lunch.');
 
-    reading.say('we went out', 'it was time for lunch');
+    reading.sendSegments('we went out', 'it was time for lunch');
 
     expect(reading.getPendingText()).toBe('cold and very wet');
   });
@@ -39,7 +39,7 @@ describe('resynchronising', () => {
   test('follows a jump that arrives one word to a segment', () => {
     const reading = startReading(STORY);
 
-    reading.say('Mia', 'they', 'carried', 'it', 'home');
+    reading.sendSegments('Mia', 'they', 'carried', 'it', 'home');
 
     expect(reading.getCorrectText()).toBe('Mia They carried it home');
   });
@@ -47,7 +47,7 @@ describe('resynchronising', () => {
   test('credits nothing new for a reread sentence', () => {
     const reading = startReading(STORY);
 
-    reading.say('Mia found a shell on the beach', 'Mia found a shell on the beach');
+    reading.sendSegments('Mia found a shell on the beach', 'Mia found a shell on the beach');
 
     expect(reading.getCorrectText()).toBe('Mia found a shell on the beach');
   });
@@ -55,15 +55,15 @@ describe('resynchronising', () => {
   test('does not take a false start for a later word', () => {
     const reading = startReading('The cat sat on the mat.');
 
-    reading.say('the cat the cat sat');
+    reading.sendSegments('the cat the cat sat');
 
     expect(reading.getCorrectIndexes()).toEqual([0, 1, 2]);
   });
 
-  test('credits nothing for side talk, and resumes after it', () => {
+  test('credits nothing for unrelated speech, and resumes after it', () => {
     const reading = startReading(STORY);
 
-    reading.say('Mia found', 'mum can I have a biscuit from the tin', 'a shell');
+    reading.sendSegments('Mia found', 'mum can I have a biscuit from the tin', 'a shell');
 
     expect(reading.getCorrectText()).toBe('Mia found a shell');
   });
@@ -71,7 +71,7 @@ describe('resynchronising', () => {
   test('credits a lone correct word in a run of misread ones', () => {
     const reading = startReading('One two three four five six seven eight nine ten.');
 
-    reading.say('one too tree for fife six sever ate nine ten');
+    reading.sendSegments('one too tree for fife six sever ate nine ten');
 
     expect(reading.getCorrectText()).toBe('One six nine ten');
   });
@@ -79,7 +79,7 @@ describe('resynchronising', () => {
   test('credits nothing for another text', () => {
     const reading = startReading(STORY);
 
-    reading.say('yesterday my uncle drove to the market in a van and left it on the road');
+    reading.sendSegments('yesterday my uncle drove to the market in a van and left it on the road');
 
     expect(reading.getCorrectText()).toBe('');
   });
@@ -91,7 +91,7 @@ describe('resynchronising', () => {
   ])('follows a skipped sentence in %s', (language, first, skipped, last) => {
     const reading = startReading(`${first} ${skipped} ${last}`, createEmptyTable(language));
 
-    reading.say(first, last);
+    reading.sendSegments(first, last);
 
     const expectedTokens = reading.passage.tokens.filter((token) => token.sentenceIndex !== 1);
     expect(reading.getCorrectIndexes()).toEqual(expectedTokens.map((token) => token.index));
@@ -100,7 +100,7 @@ describe('resynchronising', () => {
   test('does not jump on a Japanese ending that any sentence could have', () => {
     const reading = startReading('弟は毎朝公園で犬と遊んでいます。', createEmptyTable('ja'));
 
-    reading.say('父が新聞を読んでいます');
+    reading.sendSegments('父が新聞を読んでいます');
 
     expect(reading.getCorrectText()).toBe('');
   });
@@ -113,7 +113,7 @@ describe('a refrain', () => {
   test('is credited once for one reading', () => {
     const reading = startReading(SONG);
 
-    reading.say(REFRAIN);
+    reading.sendSegments(REFRAIN);
 
     expect(reading.getCorrectIndexes()).toEqual([0, 1, 2, 3, 4, 5]);
   });
@@ -121,7 +121,7 @@ describe('a refrain', () => {
   test('does not jump to a later repetition when it is reread', () => {
     const reading = startReading(SONG);
 
-    reading.say(REFRAIN, REFRAIN);
+    reading.sendSegments(REFRAIN, REFRAIN);
 
     expect(reading.getCorrectIndexes()).toEqual([0, 1, 2, 3, 4, 5]);
   });
@@ -129,7 +129,7 @@ describe('a refrain', () => {
   test('does not jump to a later repetition after a misread word', () => {
     const reading = startReading(SONG);
 
-    reading.say('splash goes the litter green frog');
+    reading.sendSegments('splash goes the litter green frog');
 
     expect(reading.getCorrectIndexes()).toEqual([0, 1, 2, 4, 5]);
   });
@@ -137,7 +137,7 @@ describe('a refrain', () => {
   test('is credited in its own position when the line before it is skipped', () => {
     const reading = startReading(SONG);
 
-    reading.say(REFRAIN, REFRAIN, 'sun comes out again', REFRAIN);
+    reading.sendSegments(REFRAIN, REFRAIN, 'sun comes out again', REFRAIN);
 
     expect(reading.getPendingText()).toBe('Rain falls down hard');
   });

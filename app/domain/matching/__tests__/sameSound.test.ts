@@ -1,7 +1,7 @@
 import { createEmptyTable, getPendingText, loadPronunciations } from './startReading';
 
 /** Each row is a language and two ways to write the same speech. */
-const NEEDING_A_TABLE = {
+const TABLE_DEPENDENT_CASES = {
   homophones: [
     ['en', 'their hair', 'there hare'],
     ['en', 'I ate 2', 'eye 8 too'],
@@ -33,7 +33,7 @@ const NEEDING_A_TABLE = {
   'Traditional and Simplified characters': [['zh', '妈妈去图书馆', '媽媽去圖書館']],
 };
 
-const NEEDING_NO_TABLE = {
+const TABLE_INDEPENDENT_CASES = {
   'accent marks': [
     ['es', 'habló', 'hablo'],
     ['fr', 'le cœur élevé', 'le coeur eleve'],
@@ -186,13 +186,13 @@ function expectMatchInBothDirections(first, second, pronunciations) {
   expect(getPendingText(second, first, pronunciations)).toBe('');
 }
 
-describe.each(Object.entries(NEEDING_A_TABLE))('%s', (_, rows) => {
+describe.each(Object.entries(TABLE_DEPENDENT_CASES))('%s', (_, rows) => {
   test.each(rows)('%s: "%s" matches "%s"', async (language, first, second) => {
     expectMatchInBothDirections(first, second, await loadPronunciations(language));
   });
 });
 
-describe.each(Object.entries(NEEDING_NO_TABLE))('%s, with or without a table', (_, rows) => {
+describe.each(Object.entries(TABLE_INDEPENDENT_CASES))('%s, with or without a table', (_, rows) => {
   test.each(rows)('%s: "%s" matches "%s"', async (language, first, second) => {
     expectMatchInBothDirections(first, second, await loadPronunciations(language));
     expectMatchInBothDirections(first, second, createEmptyTable(language));

@@ -19,7 +19,7 @@ export function startReading(text, pronunciations = createEmptyTable('en'), rang
   });
   const correctIndexes = [];
 
-  function send(transcript, isFinal) {
+  function sendHypothesis(transcript, isFinal) {
     const update = matcher.matchHypothesis({ transcript, isFinal });
     correctIndexes.push(...update.correctTokenIndexes);
     return update;
@@ -27,7 +27,8 @@ export function startReading(text, pronunciations = createEmptyTable('en'), rang
 
   /** Sends one partial result for each word of `transcript`. */
   function sendWordByWord(transcript) {
-    for (const partial of createPartials(transcript, passage.language)) send(partial, false);
+    for (const partial of createPartials(transcript, passage.language))
+      sendHypothesis(partial, false);
   }
 
   const joinTokens = (isCorrect) =>
@@ -39,14 +40,14 @@ export function startReading(text, pronunciations = createEmptyTable('en'), rang
   return {
     matcher,
     passage,
-    sendPartial: (transcript) => send(transcript, false),
-    sendFinal: (transcript) => send(transcript, true),
+    sendPartial: (transcript) => sendHypothesis(transcript, false),
+    sendFinal: (transcript) => sendHypothesis(transcript, true),
     sendWordByWord,
     /** Sends each transcript as a segment: its partial results, then its final one. */
-    say: (...transcripts) =>
+    sendSegments: (...transcripts) =>
       transcripts.forEach((transcript) => {
         sendWordByWord(transcript);
-        send(transcript, true);
+        sendHypothesis(transcript, true);
       }),
     getCorrectIndexes: () => [...correctIndexes].sort((first, second) => first - second),
     getCorrectText: () => joinTokens(true),
@@ -57,6 +58,6 @@ export function startReading(text, pronunciations = createEmptyTable('en'), rang
 /** Returns the tokens of `text` that stay pending after the recogniser writes `transcript`. */
 export function getPendingText(text, transcript, pronunciations) {
   const reading = startReading(text, pronunciations);
-  reading.say(transcript);
+  reading.sendSegments(transcript);
   return reading.getPendingText();
 }

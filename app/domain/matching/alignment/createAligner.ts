@@ -11,7 +11,7 @@ import {
 } from '../transcript/tokenizeTranscript';
 import type { MatcherOptions } from '../types';
 import { alignTokens, ROOT_NODE } from './alignTokens';
-import { createPassage } from './createPassage';
+import { createIndexedPassage } from './createIndexedPassage';
 import type { AlignmentNode, Match } from './types';
 
 /** Token indexes are relative to the start of the matcher's range. */
@@ -43,7 +43,7 @@ export function createAligner({ passage, range, pronunciations }: MatcherOptions
     pronunciations,
   );
   const tokens = getTokens(passage, range);
-  const keyedPassage = createPassage(passage.text, tokens, computePassageKeys, rules);
+  const indexedPassage = createIndexedPassage(passage.text, tokens, computePassageKeys, rules);
   const heardKeyCache = new WeakMap<TextToken, readonly MatchKey[]>();
 
   return (previous, text, ignoredRanges) => {
@@ -54,7 +54,7 @@ export function createAligner({ passage, range, pronunciations }: MatcherOptions
       ignoredRanges,
     );
     const heard = createKeyedText(text, transcript.tokens, computeHeardKeys, heardKeyCache);
-    const texts = { passage: keyedPassage, heard };
+    const texts = { passage: indexedPassage, heard };
     return { transcript, ...alignTokens(texts, previous.lastNode, unchangedCount) };
   };
 }

@@ -10,27 +10,31 @@ interface Cursor {
 }
 
 /**
- * Appends keys to `behind` until it has caught up with `ahead`, whose concatenated keys are longer
- * by `surplus`. Returns each pair of cursors at which both concatenations are equal.
+ * Advances `shorter`, whose concatenated keys lack `remainder` of those of `longer`. Returns each
+ * pair of cursors at which both concatenations are equal.
  */
 function findEqualEnds(
-  ahead: Cursor,
-  behind: Cursor,
+  longer: Cursor,
+  shorter: Cursor,
   kind: MatchKey['kind'],
-  surplus: string,
+  remainder: string,
   keyCount: number,
 ): Cursor[][] {
   const ends: Cursor[][] = [];
   if (keyCount > MAX_KEY_COUNT) return ends;
-  for (const key of behind.source.getKeys(behind.index)) {
-    if (key.kind !== kind || key.value[0] !== surplus[0]) continue;
-    const next = { source: behind.source, index: behind.index + key.tokenCount };
-    if (key.value === surplus) {
-      ends.push([ahead, next]);
-    } else if (surplus.startsWith(key.value)) {
-      ends.push(...findEqualEnds(ahead, next, kind, surplus.slice(key.value.length), keyCount + 1));
-    } else if (key.value.startsWith(surplus)) {
-      ends.push(...findEqualEnds(next, ahead, kind, key.value.slice(surplus.length), keyCount + 1));
+  for (const key of shorter.source.getKeys(shorter.index)) {
+    if (key.kind !== kind || key.value[0] !== remainder[0]) continue;
+    const next = { source: shorter.source, index: shorter.index + key.tokenCount };
+    if (key.value === remainder) {
+      ends.push([longer, next]);
+    } else if (remainder.startsWith(key.value)) {
+      ends.push(
+        ...findEqualEnds(longer, next, kind, remainder.slice(key.value.length), keyCount + 1),
+      );
+    } else if (key.value.startsWith(remainder)) {
+      ends.push(
+        ...findEqualEnds(next, longer, kind, key.value.slice(remainder.length), keyCount + 1),
+      );
     }
   }
   return ends;

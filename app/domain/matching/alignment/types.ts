@@ -17,13 +17,13 @@ export interface AlignmentNode extends Match {
   missCount: number;
 }
 
-export interface Passage extends KeyedText<Token> {
+export interface IndexedPassage extends KeyedText<Token> {
   rules: LanguageRules;
   /** Returns the indexes around `nearIndex` at which two normalised tokens are adjacent. */
   findBigram: (first: string, second: string, nearIndex: number) => readonly number[];
 }
 
 export interface TextPair {
-  passage: Passage;
+  passage: IndexedPassage;
   heard: KeyedText;
 }

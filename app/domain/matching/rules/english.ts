@@ -4,7 +4,7 @@ import { getAmericanSpelling } from '../../dictionary/english/getAmericanSpellin
 import { ENGLISH_NUMBERS, spellSuffixedNumeral } from '../numbers/englishNumbers';
 import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
 import { createExpansionTable, createUnitTable } from './createExpansionTable';
-import { createTokenWeigher } from './createTokenWeigher';
+import { createWeightFunction } from './createWeightFunction';
 import type { LanguageRules, TokenContext } from './types';
 
 const expandAbbreviation = createExpansionTable({
@@ -115,7 +115,7 @@ function expandWord(context: TokenContext): readonly string[] {
 
 export const ENGLISH_RULES: LanguageRules = {
   jumpWeight: 2.5,
-  getTokenWeight: createTokenWeigher(
+  getTokenWeight: createWeightFunction(
     'the a an of in on to into at for with and that this is was are be it i you he she we they what do have',
   ),
   numbers: ENGLISH_NUMBERS,

@@ -3,7 +3,7 @@ import { toCardinal, toOrdinal } from 'n2words/fr-FR';
 import { FRENCH_NUMBERS } from '../numbers/frenchNumbers';
 import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
 import { createExpansionTable, createUnitTable } from './createExpansionTable';
-import { createTokenWeigher } from './createTokenWeigher';
+import { createWeightFunction } from './createWeightFunction';
 import type { LanguageRules, Sound, SoundLookup, TokenContext } from './types';
 
 const expandAbbreviation = createExpansionTable({
@@ -89,7 +89,7 @@ function getSoundsWithoutWord({ text }: TokenContext, lookUpSound: SoundLookup):
 
 export const FRENCH_RULES: LanguageRules = {
   jumpWeight: 2.5,
-  getTokenWeight: createTokenWeigher(
+  getTokenWeight: createWeightFunction(
     'le la les un une de du des a au en dans sur pour et que qui est il elle se ne pas',
   ),
   numbers: FRENCH_NUMBERS,

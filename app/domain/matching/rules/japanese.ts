@@ -1,7 +1,7 @@
 import { createSoundKey, isKanaText } from '../../dictionary/japanese/kana';
 import { JAPANESE_NUMBERS } from '../numbers/japaneseNumbers';
 import { createExpansionTable } from './createExpansionTable';
-import { WEAK_TOKEN_WEIGHT } from './createTokenWeigher';
+import { WEAK_TOKEN_WEIGHT } from './createWeightFunction';
 import type { CoveringWord, LanguageRules, Sound, SoundLookup, TokenContext } from './types';
 
 /** The characters after a kanji that can belong to its word: 全て, 美味しい. */

@@ -1,7 +1,7 @@
 import { parseRomanNumeral } from '../numbers/parseRomanNumeral';
 import { SPANISH_NUMBERS, spellOrdinal } from '../numbers/spanishNumbers';
 import { createExpansionTable, createUnitTable } from './createExpansionTable';
-import { createTokenWeigher } from './createTokenWeigher';
+import { createWeightFunction } from './createWeightFunction';
 import type { LanguageRules, TokenContext } from './types';
 
 const expandAbbreviation = createExpansionTable({
@@ -101,7 +101,7 @@ function expandWord(context: TokenContext): readonly string[] {
 
 export const SPANISH_RULES: LanguageRules = {
   jumpWeight: 2.5,
-  getTokenWeight: createTokenWeigher(
+  getTokenWeight: createWeightFunction(
     'el la los las un una de del a al en con por para y que se no es lo su',
   ),
   numbers: SPANISH_NUMBERS,

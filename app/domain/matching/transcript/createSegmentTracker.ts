@@ -37,16 +37,21 @@ function isWordPrefix(prefix: string, text: string, language: Language): boolean
  * Joins hypotheses into one transcript. Recognisers do not always say whether a hypothesis revises
  * the last one or follows it, so in doubt both are aligned and the better alignment is kept.
  */
-export function createSegmentTracker(align: Aligner, language: Language): SegmentTracker {
+export function createSegmentTracker(alignTranscript: Aligner, language: Language): SegmentTracker {
   let state: TrackerState = { segment: FIRST_SEGMENT };
   let lastHypothesis: Hypothesis | null = null;
 
   /** A final result normally ends its segment, but a cumulative recogniser repeats it. */
   function followFinalResult(transcript: string, isIgnored: boolean): TrackerState {
     const { segment } = state;
-    const restarted = reviseSegment(align, createNextSegment(segment), transcript, isIgnored);
+    const restarted = reviseSegment(
+      alignTranscript,
+      createNextSegment(segment),
+      transcript,
+      isIgnored,
+    );
     if (!transcript.startsWith(segment.transcript)) return { segment: restarted };
-    const revised = reviseSegment(align, segment, transcript, isIgnored);
+    const revised = reviseSegment(alignTranscript, segment, transcript, isIgnored);
     return { segment: scoreSegment(revised) > scoreSegment(restarted) ? revised : restarted };
   }
 
@@ -56,13 +61,18 @@ export function createSegmentTracker(align: Aligner, language: Language): Segmen
     const halfLength = segment.transcript.length / 2;
     const isMuchShorter = transcript.length <= halfLength;
     const isSimilar = getCommonPrefixLength(segment.transcript, transcript) >= halfLength;
-    const revised = reviseSegment(align, segment, transcript, isIgnored);
+    const revised = reviseSegment(alignTranscript, segment, transcript, isIgnored);
     // A restart would score the ignored words, so with those only a much shorter text is one.
     const canBeRestart =
       isMuchShorter || deferredSegment || !(isSimilar || hasIgnoredWords(segment));
     if (!canBeRestart) return { segment: revised };
 
-    const restarted = reviseSegment(align, createNextSegment(segment), transcript, isIgnored);
+    const restarted = reviseSegment(
+      alignTranscript,
+      createNextSegment(segment),
+      transcript,
+      isIgnored,
+    );
     const advantage = scoreSegment(restarted) - scoreSegment(revised);
     const isRestart = advantage > 0 || (advantage === 0 && isMuchShorter);
     // The first words of the old transcript fit both explanations, until a second result agrees.

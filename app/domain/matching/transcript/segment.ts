@@ -38,7 +38,7 @@ export function createNextSegment({ alignment, ignoredRanges }: Segment): Segmen
 
 /** Replaces the transcript of `segment`. If `isIgnored`, the words that this adds never score. */
 export function reviseSegment(
-  align: Aligner,
+  alignTranscript: Aligner,
   segment: Segment,
   transcript: string,
   isIgnored: boolean,
@@ -47,10 +47,11 @@ export function reviseSegment(
   let { ignoredRanges } = segment;
   if (isIgnored) {
     const tokenStart = segment.alignment.transcript.rawTokenCount;
-    const tokenEnd = align(segment.alignment, text, ignoredRanges).transcript.rawTokenCount;
+    const tokenEnd = alignTranscript(segment.alignment, text, ignoredRanges).transcript
+      .rawTokenCount;
     if (tokenEnd > tokenStart) ignoredRanges = [...ignoredRanges, { tokenStart, tokenEnd }];
   }
-  const alignment = align(segment.alignment, text, ignoredRanges);
+  const alignment = alignTranscript(segment.alignment, text, ignoredRanges);
   return { ...segment, transcript, ignoredRanges, alignment };
 }
 

@@ -15,17 +15,17 @@ const SPACE_QUANTILE = 0.2;
 const ELONGATION_RATIO = 1.5;
 
 function splitAtGaps(line: Line, language: Language): Line[] {
-  const split = (maximumGap: number): Word[][] =>
+  const splitWords = (maximumGap: number): Word[][] =>
     splitWhere(line.words, (word, next) => next.left - word.right > maximumGap);
   const minimumGutter = line.height * MINIMUM_GUTTER_WIDTH;
-  if (split(minimumGutter).length === 1) return [line];
+  if (splitWords(minimumGutter).length === 1) return [line];
 
   // The spaces of a justified line are wide too, but they are all alike.
   const gaps = line.words
     .slice(1)
     .map((word, index) => word.left - (line.words[index]?.right ?? 0));
   const spaceWidth = gaps.length > 2 ? getQuantile(gaps, SPACE_QUANTILE) : 0;
-  const runs = split(Math.max(minimumGutter, spaceWidth * MINIMUM_GUTTER_RATIO));
+  const runs = splitWords(Math.max(minimumGutter, spaceWidth * MINIMUM_GUTTER_RATIO));
   return runs.map((words) => createLine(words, language));
 }
 

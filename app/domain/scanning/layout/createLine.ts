@@ -4,7 +4,7 @@ import { isCharacterLanguage, type Language } from '../../text/language';
 import { getMedian, getQuantile } from '../../utils/getQuantile';
 import type { Line, Word } from './types';
 
-/** Words without ascenders are low and stray marks are tall, so neither extreme is the height. */
+/** Words without ascenders are low and noise marks are tall, so neither extreme is the height. */
 const HEIGHT_QUANTILE = 0.7;
 
 const CJK_START_PATTERN = new RegExp(`^${CJK_CHARACTER_CLASS}{3}`, 'u');
@@ -34,7 +34,7 @@ export function createLine(words: readonly Word[], language: Language): Line {
   }
   if (isCharacterLanguage(language)) text = normalizeCjkSpacing(text);
   const heights = words.map((word) => word.height);
-  // CJK characters are square, which bounds the height of boxes that take in neighbouring ink.
+  // CJK characters are square, which bounds the height of boxes that include neighbouring lines.
   const maximumHeight = CJK_START_PATTERN.test(text)
     ? (2 * (right - left)) / getDisplayWidth(text)
     : Infinity;

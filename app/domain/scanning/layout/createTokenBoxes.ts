@@ -14,7 +14,11 @@ const OPENING_MARK_PATTERN = /[«“‘「『（(《¿¡]/;
 const BLANK_PATTERN = /_|\.{4}/;
 
 /** Returns the offset that divides the punctuation of `token` from that of `nextToken`. */
-function getCoverEnd(text: string, token: CharRange, nextToken: CharRange | undefined): number {
+function getPunctuationEnd(
+  text: string,
+  token: CharRange,
+  nextToken: CharRange | undefined,
+): number {
   if (!nextToken) return text.length;
   if (nextToken.charStart === token.charEnd) return token.charEnd;
   const gap = text.slice(token.charEnd, nextToken.charStart);
@@ -25,7 +29,7 @@ function getCoverEnd(text: string, token: CharRange, nextToken: CharRange | unde
 }
 
 /** Returns the offset of each character of `text` as a fraction of its printed length. */
-function getFractions(text: string): number[] {
+function getOffsetFractions(text: string): number[] {
   const width = getDisplayWidth(text);
   const isUniform = width === text.length || width === text.length * 2;
   // A final full stop or comma leaves the second half of its cell empty.
@@ -43,7 +47,7 @@ function createWordSlicer(word: Word, frame: Frame): (start: number, end: number
   let fractions: number[] | undefined;
   return (start, end) => {
     if (start <= 0 && end >= word.text.length) return word.box;
-    fractions ??= getFractions(word.text);
+    fractions ??= getOffsetFractions(word.text);
     return convertToBox(sliceRectangle(word, fractions[start] ?? 0, fractions[end] ?? 1), frame);
   };
 }
@@ -57,7 +61,9 @@ export function createTokenBoxes(
 ): WordBox[] {
   const { text } = line;
   const tokens = findTokenRanges(text, language);
-  const coverEnds = tokens.map((token, index) => getCoverEnd(text, token, tokens[index + 1]));
+  const punctuationEnds = tokens.map((token, index) =>
+    getPunctuationEnd(text, token, tokens[index + 1]),
+  );
   const boxes: Box[] = [];
   let tokenIndex = 0;
   let wordEnd = 0;
@@ -68,8 +74,8 @@ export function createTokenBoxes(
     if (BLANK_PATTERN.test(word.text) && !TOKEN_CHARACTER_PATTERN.test(word.text)) continue;
     const sliceWord = createWordSlicer(word, frame);
     for (let start = wordStart; start < wordEnd && tokens.length > 0;) {
-      while ((coverEnds[tokenIndex] ?? Infinity) <= start) tokenIndex += 1;
-      const end = Math.min(wordEnd, coverEnds[tokenIndex] ?? wordEnd);
+      while ((punctuationEnds[tokenIndex] ?? Infinity) <= start) tokenIndex += 1;
+      const end = Math.min(wordEnd, punctuationEnds[tokenIndex] ?? wordEnd);
       const box = sliceWord(start - wordStart, end - wordStart);
       const previousBox = boxes[tokenIndex];
       boxes[tokenIndex] = previousBox ? mergeBoxes(previousBox, box) : box;

@@ -6,7 +6,7 @@ import { getCenterY, isOutermost } from './isOutermost';
 const MARGIN_HEIGHT = 0.1;
 
 /** Returns the text, without its page number, of a line that may be a running header or footer. */
-function getKey(line: OcrLine, page: OcrPage): string | undefined {
+function getRunningHeadKey(line: OcrLine, page: OcrPage): string | undefined {
   const centerY = getCenterY(line.box);
   if (centerY > MARGIN_HEIGHT && centerY < 1 - MARGIN_HEIGHT) return undefined;
   if (page.lines.length === 1 || !isOutermost(line, page.lines)) return undefined;
@@ -18,7 +18,7 @@ function getKey(line: OcrLine, page: OcrPage): string | undefined {
 
 /** Removes the margin lines that repeat on several pages. The first header stays as the title. */
 export function removeRunningHeads(pages: readonly OcrPage[]): OcrPage[] {
-  const keysByPage = pages.map((page) => page.lines.map((line) => getKey(line, page)));
+  const keysByPage = pages.map((page) => page.lines.map((line) => getRunningHeadKey(line, page)));
   return pages.map((page, pageIndex) => ({
     ...page,
     lines: page.lines.filter((line, lineIndex) => {

@@ -11,9 +11,9 @@ const SPEECH_END_TIMEOUT_MS = 1_200;
 const SILENCE_TIMEOUT_MS = 8_000;
 
 /** By default, the reading missed "think" and "ship". */
-async function openDrill({ sessionCount = 1, prepareDevice = () => {}, ...options } = {}) {
+async function openDrill({ sessionCount = 1, arrangeDevice = () => {}, ...options } = {}) {
   const device = await createTestDevice();
-  prepareDevice(device);
+  arrangeDevice(device);
   const passage = await addPassage(device, { text: TEXT });
   await addSessions(device, passage, sessionCount, { missedTokenIndexes: [1, 3], ...options });
   await renderApp(device);
@@ -99,7 +99,7 @@ test('gives no tip for an unrelated word', async () => {
   expect(screen.getByText('Not quite yet')).toBeOnTheScreen();
 });
 
-test('moves on kindly after three tries', async () => {
+test('offers the next word after three attempts', async () => {
   const device = await openDrill();
 
   for (let index = 0; index < 3; index += 1) await attemptWord(device, 'banana');
@@ -159,7 +159,7 @@ test('silences the voice on leaving', async () => {
 });
 
 test('offers Settings and Skip without the microphone permission', async () => {
-  await openDrill({ prepareDevice: ({ recognizer }) => (recognizer.permission = 'denied') });
+  await openDrill({ arrangeDevice: ({ recognizer }) => (recognizer.permission = 'denied') });
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Say it' })).toBeDisabled();

@@ -30,7 +30,7 @@ async function runActions(...actions) {
   }
 }
 
-function playFor(elapsedSec) {
+function createPlaybackStep(elapsedSec) {
   return () => nativeAudio.advancePlayback(elapsedSec);
 }
 
@@ -44,7 +44,7 @@ test('the parts load as one paused recording', async () => {
 test('playback continues into the next part, with one native player at a time', async () => {
   const playback = await loadRecording();
 
-  await runActions(playback.play, playFor(4), playFor(1));
+  await runActions(playback.play, createPlaybackStep(4), createPlaybackStep(1));
 
   expect(statuses.at(-1)).toEqual({ isPlaying: true, positionSec: 5 });
   expect(nativeAudio.players).toMatchObject([
@@ -55,7 +55,7 @@ test('playback continues into the next part, with one native player at a time', 
 test('playback stops at the end, and then starts again from 0', async () => {
   const playback = await loadRecording();
 
-  await runActions(playback.play, playFor(4), playFor(6));
+  await runActions(playback.play, createPlaybackStep(4), createPlaybackStep(6));
   const statusAtEnd = statuses.at(-1);
   await runActions(playback.play);
 
@@ -66,7 +66,7 @@ test('playback stops at the end, and then starts again from 0', async () => {
 test('pause keeps the position', async () => {
   const playback = await loadRecording();
 
-  await runActions(playback.play, playFor(3), playback.pause);
+  await runActions(playback.play, createPlaybackStep(3), playback.pause);
   const pausedPlayer = nativeAudio.getPlayingPlayer();
   await runActions(playback.play);
 
@@ -94,7 +94,7 @@ test.each([
 test('a seek after the end stays paused', async () => {
   const playback = await loadRecording(['a.wav']);
 
-  await runActions(playback.play, playFor(4), () => playback.seekTo(1));
+  await runActions(playback.play, createPlaybackStep(4), () => playback.seekTo(1));
 
   expect(statuses.at(-1)).toEqual({ isPlaying: false, positionSec: 1 });
   expect(nativeAudio.getPlayingPlayer()).toBeUndefined();
@@ -123,7 +123,7 @@ test('a part that becomes unreadable pauses playback', async () => {
   await runActions(playback.play);
   nativeAudio.getDurationSec = () => undefined;
 
-  await runActions(playFor(4));
+  await runActions(createPlaybackStep(4));
 
   expect(statuses.at(-1)).toEqual({ isPlaying: false, positionSec: 4 });
 });
@@ -150,7 +150,7 @@ test.each([[['a.wav', 'missing.wav']], [['empty.wav']], [[]]])('%j is rejected',
 });
 
 test('a file that never loads is rejected after a timeout', async () => {
-  nativeAudio.answersLoad = false;
+  nativeAudio.respondsToLoad = false;
 
   const error = loadRecording().catch((rejection) => rejection);
   await jest.advanceTimersByTimeAsync(5_000);

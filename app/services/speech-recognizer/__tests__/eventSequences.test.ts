@@ -13,16 +13,16 @@ const ACTIONS = {
     recognitions.push(startRecognition(recognizer, { shouldRecord: flag })),
   stopRecognition: ({ recognitions }) => recognitions.at(-1).stop(),
   setAppState: (_, { flag }) => setAppState(flag ? 'background' : 'active'),
-  setAnswersStart: (_, { flag }) => Object.assign(nativeRecognizer, { answersStart: flag }),
-  setAnswersStop: (_, { flag }) => Object.assign(nativeRecognizer, { answersStop: flag }),
+  setRespondsToStart: (_, { flag }) => Object.assign(nativeRecognizer, { respondsToStart: flag }),
+  setRespondsToStop: (_, { flag }) => Object.assign(nativeRecognizer, { respondsToStop: flag }),
   completeStart: () => nativeRecognizer.completeStart(),
   endRun: () => nativeRecognizer.endRun(),
   failRun: (_, { error }) => nativeRecognizer.failRun(error),
   emitPartial: () => nativeRecognizer.emitPartial('the cat'),
   emitVolume: () => nativeRecognizer.emit('volumechange', { value: 3 }),
-  emitStrayError: (_, { error }) => nativeRecognizer.emitError(error),
-  emitStrayEnd: () => nativeRecognizer.emit('end'),
-  emitStrayStart: () => nativeRecognizer.emit('audiostart', { uri: null }),
+  emitUnexpectedError: (_, { error }) => nativeRecognizer.emitError(error),
+  emitUnexpectedEnd: () => nativeRecognizer.emit('end'),
+  emitUnexpectedStart: () => nativeRecognizer.emit('audiostart', { uri: null }),
 };
 
 const stepArbitrary = fc.record({

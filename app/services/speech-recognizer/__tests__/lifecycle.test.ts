@@ -47,7 +47,7 @@ test('an immediate stop never opens the microphone, and ends asynchronously', as
 });
 
 test('a stop during start-up waits for the microphone to open', async () => {
-  nativeRecognizer.answersStart = false;
+  nativeRecognizer.respondsToStart = false;
   const recognition = await startListening(recognizer);
 
   recognition.stop();
@@ -73,7 +73,7 @@ test('a stop between two runs cancels the restart', async () => {
 });
 
 test('a start that times out fails, and is aborted if it completes later', async () => {
-  nativeRecognizer.answersStart = false;
+  nativeRecognizer.respondsToStart = false;
   const recognition = await startListening(recognizer);
 
   await advanceTime(10_000);
@@ -85,7 +85,7 @@ test('a start that times out fails, and is aborted if it completes later', async
 });
 
 test('a failed native constructor, which emits no end, ends as unavailable', async () => {
-  nativeRecognizer.answersStart = false;
+  nativeRecognizer.respondsToStart = false;
   const recognition = await startListening(recognizer);
 
   nativeRecognizer.emitError('not-allowed', '(ExpoSpeechRecognition.RecognizerError error 0.)');
@@ -105,7 +105,7 @@ test('a native start that throws ends as failed', async () => {
 });
 
 test('an end event does not count as proof that the microphone is closed', async () => {
-  nativeRecognizer.answersStop = false;
+  nativeRecognizer.respondsToStop = false;
   const recognition = await startListening(recognizer);
 
   recognition.stop();
@@ -131,17 +131,20 @@ test('the background interrupts, and the inactive state does not', async () => {
 test.each([
   ['interrupted', () => {}],
   ['stopped', (recognition) => recognition.stop()],
-])('the background closes an unanswered stop with no timer (%s)', async (reason, prepare) => {
-  nativeRecognizer.answersStop = false;
-  const recognition = await startListening(recognizer);
-  prepare(recognition);
-  await advanceTime();
+])(
+  'the background closes an unanswered stop with no timer (%s)',
+  async (reason, arrangeRecognition) => {
+    nativeRecognizer.respondsToStop = false;
+    const recognition = await startListening(recognizer);
+    arrangeRecognition(recognition);
+    await advanceTime();
 
-  setAppState('background');
-  await advanceTime();
+    setAppState('background');
+    await advanceTime();
 
-  expect(recognition.getEndReasons()).toEqual([reason]);
-});
+    expect(recognition.getEndReasons()).toEqual([reason]);
+  },
+);
 
 test('a recognition that starts in the background never opens the microphone', async () => {
   setAppState('background');
@@ -155,21 +158,24 @@ test('a recognition that starts in the background never opens the microphone', a
 test.each([
   ['stopped', (recognition) => recognition.stop()],
   ['interrupted', () => {}],
-])('the next recognition starts only after the %s one has closed', async (reason, prepare) => {
-  nativeRecognizer.answersStop = false;
-  const first = await startListening(recognizer);
+])(
+  'the next recognition starts only after the %s one has closed',
+  async (reason, arrangeRecognition) => {
+    nativeRecognizer.respondsToStop = false;
+    const first = await startListening(recognizer);
 
-  prepare(first);
-  const second = await startListening(recognizer);
-  const overlappingRunCount = nativeRecognizer.runs.length - 1;
-  nativeRecognizer.emitFinal('first');
-  nativeRecognizer.endRun();
-  await advanceTime();
-  second.stop();
-  await advanceTime(3_000);
+    arrangeRecognition(first);
+    const second = await startListening(recognizer);
+    const overlappingRunCount = nativeRecognizer.runs.length - 1;
+    nativeRecognizer.emitFinal('first');
+    nativeRecognizer.endRun();
+    await advanceTime();
+    second.stop();
+    await advanceTime(3_000);
 
-  expect(overlappingRunCount).toBe(0);
-  expect(first.getEventTypes()).toEqual(['started', 'hypothesis', 'ended']);
-  expect(first.getEndReasons()).toEqual([reason]);
-  expect(second.getEventTypes()).toEqual(['started', 'ended']);
-});
+    expect(overlappingRunCount).toBe(0);
+    expect(first.getEventTypes()).toEqual(['started', 'hypothesis', 'ended']);
+    expect(first.getEndReasons()).toEqual([reason]);
+    expect(second.getEventTypes()).toEqual(['started', 'ended']);
+  },
+);

@@ -46,7 +46,7 @@ test('a recording is 16 kHz, 16-bit audio in a cache directory that exists', asy
 test.each([1, 2])(
   'a client error after stop keeps the words and the recording (end events: %i)',
   async (endEventCount) => {
-    nativeRecognizer.answersStop = false;
+    nativeRecognizer.respondsToStop = false;
     const recognition = await startRecording();
     nativeRecognizer.emitPartial('the cat sat');
 
@@ -80,7 +80,7 @@ test('a restart keeps the words and the recording of both runs', async () => {
 });
 
 test('an unanswered stop is aborted, and keeps the recording', async () => {
-  nativeRecognizer.answersStop = false;
+  nativeRecognizer.respondsToStop = false;
   const recognition = await startRecording();
   nativeRecognizer.emitPartial('the cat');
 

@@ -55,7 +55,7 @@ test('heard speech resets the retry limit', async () => {
 });
 
 test('late events of the previous run do not affect the next one', async () => {
-  nativeRecognizer.answersStart = false;
+  nativeRecognizer.respondsToStart = false;
   nativeRecognizer.endRun();
   await advanceTime(100);
 

@@ -59,7 +59,7 @@ test('repeated and revised partials count once', () => {
 });
 
 test('a final that follows stop is delivered before ended', async () => {
-  nativeRecognizer.answersStop = false;
+  nativeRecognizer.respondsToStop = false;
 
   recognition.stop();
   await advanceTime(500);

@@ -85,7 +85,7 @@ test('a stop before the engine has initialised speaks nothing', async () => {
 });
 
 test('an engine that never starts fails after a timeout', async () => {
-  nativeSynthesizer.answersSpeak = false;
+  nativeSynthesizer.respondsToSpeak = false;
 
   expect((await startSpeaking({}, 8_000)).outcome).toBe('failed');
 });

@@ -22,7 +22,7 @@ function findCandidates(isUsed: Uint8Array, previousIndex: number, nextIndex: nu
 }
 
 /** Returns the pairs of an original and an edited token, sorted by the edited token. */
-export function matchTokens(original: TokenList, edited: TokenList): Match[] {
+export function matchEditedTokens(original: TokenList, edited: TokenList): Match[] {
   const anchors = findAnchors(original, edited);
   const isUsed = new Uint8Array(original.tokens.length);
   for (const anchor of anchors) if (anchor !== undefined) isUsed[anchor] = 1;

@@ -3,7 +3,7 @@ import { groupValues } from '../../utils/groupValues';
 import { createKeyedText } from '../keys/createKeyedText';
 import type { KeyFunction } from '../keys/types';
 import type { LanguageRules } from '../rules/types';
-import type { Passage } from './types';
+import type { IndexedPassage } from './types';
 
 /** Bounds the search in a passage that repeats itself many times. */
 const OCCURRENCES_PER_DIRECTION = 6;
@@ -17,18 +17,18 @@ function indexBigrams(tokens: readonly Token[]): Map<string, number[]> {
   );
 }
 
-export function createPassage(
+export function createIndexedPassage(
   text: string,
   tokens: readonly Token[],
   computeKeys: KeyFunction,
   rules: LanguageRules,
-): Passage {
+): IndexedPassage {
   const indexesByBigram = indexBigrams(tokens);
 
   function findBigram(first: string, second: string, nearIndex: number): number[] {
     const indexes = indexesByBigram.get(`${first} ${second}`) ?? [];
-    const firstAhead = indexes.findIndex((index) => index >= nearIndex);
-    const middle = firstAhead < 0 ? indexes.length : firstAhead;
+    const firstFollowingIndex = indexes.findIndex((index) => index >= nearIndex);
+    const middle = firstFollowingIndex < 0 ? indexes.length : firstFollowingIndex;
     return indexes.slice(
       Math.max(0, middle - OCCURRENCES_PER_DIRECTION),
       middle + OCCURRENCES_PER_DIRECTION,

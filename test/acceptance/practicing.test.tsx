@@ -123,7 +123,7 @@ describe('with the device adapters', () => {
     await press('Read');
   });
 
-  async function hearOwnVoice() {
+  async function emitModelVoiceEcho() {
     await emitPartial('the');
     await longPress('cat, next');
     await emitPartial('the cat');
@@ -131,7 +131,7 @@ describe('with the device adapters', () => {
   }
 
   test("never scores the app's own voice, even when a later result repeats it", async () => {
-    await hearOwnVoice();
+    await emitModelVoiceEcho();
 
     await emitPartial('the cat');
 
@@ -140,7 +140,7 @@ describe('with the device adapters', () => {
   });
 
   test('scores the word when the learner says it after the voice', async () => {
-    await hearOwnVoice();
+    await emitModelVoiceEcho();
 
     await emitPartial('the cat cat');
 

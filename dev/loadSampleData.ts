@@ -1,19 +1,17 @@
 import { subDays } from 'date-fns/subDays';
-import { randomUUID } from 'expo-crypto';
 
 import { findPassage, listPassages } from '../app/database/passageRepository';
 import { getLibraryItems } from '../app/domain/library/library';
 import type { Passage } from '../app/domain/passages/passage';
-import { toLocalDate } from '../app/domain/progress/localDate';
 import { composeText } from '../app/domain/scanning/composeText';
 import { layOutPages } from '../app/domain/scanning/layOutPages';
-import { tokenizeText } from '../app/domain/text/tokenizeText';
 import type { Services } from '../app/services/Services';
 import type { AppContext } from '../app/stores/AppContext';
 import { createAppContext } from '../app/stores/createAppContext';
 import { savePassages } from '../app/stores/passages/savePassages';
 import { completeSession } from '../app/stores/sessions/completeSession';
 import samplePage from './assets/sample-page.json';
+import { createSampleReading } from './createSampleReading';
 
 const PASTED_LANGUAGES = ['ko', 'ja', 'fr', 'zh', 'es', 'en'] as const;
 const HISTORY_DAY_COUNT = 64;
@@ -44,38 +42,15 @@ async function addPassages(context: AppContext): Promise<void> {
 }
 
 /** Stores a reading of `daysAgo` days ago. Later readings miss fewer words. */
-function addSession(
-  context: AppContext,
-  { id, title, text, language }: Passage,
-  daysAgo: number,
-): Promise<void> {
-  const passage = tokenizeText(text, language);
+function addSession(context: AppContext, passage: Passage, daysAgo: number): Promise<void> {
   const missInterval = Math.max(3, 14 - daysAgo + (daysAgo % 3));
-  const correctTokens = passage.tokens.filter(({ index }) => (index + 1) % missInterval !== 0);
-  const endDate = subDays(context.services.clock.getNow(), daysAgo);
-  // Readings under 10 seconds use no allowance, which leaves this week's sessions to try.
-  const durationSec = daysAgo > 0 && daysAgo < 7 ? 9 : Math.round(passage.tokens.length * 0.6);
-  const checkpoint = {
-    id: randomUUID(),
-    passageId: id,
-    title,
-    language,
-    accent: null,
-    sentenceIndex: null,
-    tokenStart: 0,
-    tokenEnd: passage.tokens.length,
-    startedAt: endDate.getTime() - durationSec * 1000,
-    endedAt: endDate.getTime(),
-    localDate: toLocalDate(endDate),
-    durationSec,
-    matchTimes: new Map(correctTokens.map(({ index }) => [index, index * 500])),
-  };
-  return completeSession(context, {
-    checkpoint,
-    passage,
-    getHeardText: () => null,
-    recordingUris: [],
+  const reading = createSampleReading(passage, {
+    endDate: subDays(context.services.clock.getNow(), daysAgo),
+    // Readings under 10 seconds use no allowance, which leaves this week's sessions to try.
+    durationSec: daysAgo > 0 && daysAgo < 7 ? 9 : Math.round(passage.wordCount * 0.6),
+    isMissed: (tokenIndex) => (tokenIndex + 1) % missInterval === 0,
   });
+  return completeSession(context, reading);
 }
 
 function getSessionCount(daysAgo: number): number {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../test/harness/createTestDevice';
+import { countRows, selectRows } from '../../test/harness/databaseQueries';
 import { renderApp } from '../../test/harness/renderApp';
-import { addPassage, addSession, countRows, selectRows } from '../../test/harness/seedData';
+import { addPassage, addSession } from '../../test/harness/seedData';
 import { openTab, press } from '../../test/harness/userActions';
 
 const PASSAGE_ROW = { name: /^Cat story, English/ };

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { countRows } from '../harness/databaseQueries';
 import { renderApp } from '../harness/renderApp';
-import { countRows } from '../harness/seedData';
 import { chooseSource, press, typeText } from '../harness/userActions';
 
 const FORTY_WORDS = 'Every morning the baker opens his shop before sunrise, smiling. '.repeat(4);

@@ -4,6 +4,7 @@ import { selectionAsync } from 'expo-haptics';
 import { createAudioSession } from '../../app/services/audio-session/createAudioSession';
 import { createDeviceRecognizer } from '../../app/services/speech-recognizer/createDeviceRecognizer';
 import { createDeviceSynthesizer } from '../../app/services/speech-synthesizer/createDeviceSynthesizer';
+import { countRows } from '../harness/databaseQueries';
 import {
   emitBoundary,
   finishUtterance,
@@ -15,12 +16,10 @@ import {
 } from '../harness/practiceHelpers';
 import { advanceTime } from '../harness/renderApp';
 import { reopenApp } from '../harness/reopenApp';
-import { countRows } from '../harness/seedData';
 import { longPress, press, sayWords } from '../harness/userActions';
 import { nativeSynthesizer } from '../native/expoSpeech';
 import { nativeRecognizer } from '../native/expoSpeechRecognition';
 
-jest.mock('expo-file-system', () => require('../native/expoFileSystem'));
 jest.mock('expo-speech', () => require('../native/expoSpeech'));
 jest.mock('expo-speech-recognition', () => require('../native/expoSpeechRecognition'));
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../harness/createTestDevice';
+import { countRows } from '../harness/databaseQueries';
 import { renderApp } from '../harness/renderApp';
-import { addPassage, addSessions, countRows } from '../harness/seedData';
+import { addPassage, addSessions } from '../harness/seedData';
 import { openTab, press, readAloud } from '../harness/userActions';
 
 const PAYWALL_HEADING = { name: 'Read as much as you like' };

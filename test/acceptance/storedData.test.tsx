@@ -1,18 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { Rect } from 'react-native-svg';
 
 import { createTestDevice, START_DATE } from '../harness/createTestDevice';
-import { advanceTime, renderApp } from '../harness/renderApp';
-import {
-  addPassage,
-  addSession,
-  addSessions,
-  countRows,
-  grantPremium,
-  selectRows,
-} from '../harness/seedData';
-import { openTab, press, readAloud } from '../harness/userActions';
+import { countRows, selectRows } from '../harness/databaseQueries';
+import { grantPremium } from '../harness/deviceState';
+import { renderApp } from '../harness/renderApp';
+import { addPassage, addSession, addSessions } from '../harness/seedData';
+import { confirmDeletion, openTab, press, readAloud } from '../harness/userActions';
 
 async function deleteAllData() {
   await openTab('Settings');
@@ -112,7 +107,7 @@ describe('recordings', () => {
     await renderApp(device);
 
     await press('Delete Cat story');
-    await advanceTime(0, () => fireEvent.press(screen.getByLabelText('Delete')));
+    await confirmDeletion();
 
     expect(keptPaths).toHaveLength(1);
     expect(device.fileStorage.listFiles()).toEqual(keptPaths);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createOcrPage } from '../fixtures/ocr/createOcrPage';
 import { createTestDevice } from './createTestDevice';
+import { setPageText } from './deviceState';
 import { advanceTime, renderApp } from './renderApp';
 import { addPassage } from './seedData';
 import { chooseSource, press } from './userActions';
@@ -14,11 +14,6 @@ export async function openPassage(passage = {}, arrangeDevice = (_device) => {})
   await renderApp(device);
   await press(/^Cat story,/);
   return device;
-}
-
-/** Makes text recognition find `text` on every image from now on. */
-export function setPageText(device, text) {
-  device.ocr.lines = createOcrPage([text]).lines;
 }
 
 /** Launches the app, photographs one page for each of `pageTexts`, saves them and opens them. */
@@ -57,10 +52,4 @@ export function finishUtterance(device) {
 
 export function getAccuracyHeading(accuracy) {
   return screen.getByRole('heading', { name: `${accuracy} accuracy` });
-}
-
-/** While `isFull`, every write to the database or to a stored file fails. */
-export function setStorageFull(device, isFull) {
-  device.fileStorage.isFull = isFull;
-  device.connection.sqlite.exec(`PRAGMA query_only = ${isFull}`);
 }

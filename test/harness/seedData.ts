@@ -1,15 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import { findPassage, listPassages } from '../../app/database/passageRepository';
 import { getLibraryItems } from '../../app/domain/library/library';
-import { toLocalDate } from '../../app/domain/progress/localDate';
-import { tokenizeText } from '../../app/domain/text/tokenizeText';
 import { createAppContext } from '../../app/stores/createAppContext';
 import { ensureLibraryPassage } from '../../app/stores/passages/ensureLibraryPassage';
 import { savePassages } from '../../app/stores/passages/savePassages';
 import { completeSession } from '../../app/stores/sessions/completeSession';
+import { createSampleReading } from '../../dev/createSampleReading';
 
-export const DEFAULT_TEXT = 'The cat sat on the mat. The dog ran home.';
+const DEFAULT_TEXT = 'The cat sat on the mat. The dog ran home.';
 
 /** Stores a pasted passage through the app's own code, and returns it. */
 export async function addPassage(
@@ -45,27 +42,9 @@ export async function addSession(device, passage, options = {}) {
     hasRecording = false,
   } = options;
   const context = await createAppContext(device);
-  const tokenizedText = tokenizeText(passage.text, passage.language);
-  const correctTokens = tokenizedText.tokens.filter(
-    ({ index }) => !missedTokenIndexes.includes(index),
-  );
+  const isMissed = (tokenIndex) => missedTokenIndexes.includes(tokenIndex);
   await completeSession(context, {
-    checkpoint: {
-      id: randomUUID(),
-      passageId: passage.id,
-      title: passage.title,
-      language: passage.language,
-      accent: null,
-      sentenceIndex: null,
-      tokenStart: 0,
-      tokenEnd: tokenizedText.tokens.length,
-      startedAt: endDate.getTime() - durationSec * 1000,
-      endedAt: endDate.getTime(),
-      localDate: toLocalDate(endDate),
-      durationSec,
-      matchTimes: new Map(correctTokens.map(({ index }) => [index, index * 400])),
-    },
-    passage: tokenizedText,
+    ...createSampleReading(passage, { endDate, durationSec, isMissed }),
     getHeardText: (tokenIndex) => heardTexts[tokenIndex] ?? null,
     recordingUris: hasRecording ? [device.fileStorage.addTemporaryFile('recording.wav')] : [],
   });
@@ -74,16 +53,4 @@ export async function addSession(device, passage, options = {}) {
 /** Stores `sessionCount` sessions of `passage`, with the same `options` as `addSession`. */
 export async function addSessions(device, passage, sessionCount, options = {}) {
   for (let index = 0; index < sessionCount; index += 1) await addSession(device, passage, options);
-}
-
-export function grantPremium(device) {
-  device.billing.entitlement = { isPremium: true, expiresAt: null };
-}
-
-export function countRows(device, table) {
-  return device.connection.sqlite.exec(`SELECT count(*) FROM ${table}`)[0].values[0][0];
-}
-
-export function selectRows(device, query) {
-  return device.connection.getAllAsync(query, []);
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { advanceTime } from './renderApp';
 
@@ -53,4 +53,10 @@ export async function chooseSource(source) {
 export async function scanPage() {
   await chooseSource('Camera');
   await press('Use this page');
+}
+
+/** Taps Delete in the dialog that asks about one passage. */
+export async function confirmDeletion() {
+  const dialog = within(screen.getByLabelText(/^Delete “/));
+  await advanceTime(0, () => fireEvent.press(dialog.getByRole('button', { name: 'Delete' })));
 }

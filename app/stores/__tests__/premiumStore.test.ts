@@ -1,19 +1,15 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { FakeBilling } from '../../../dev/FakeBilling';
+import { createKeyValueStorage } from '../../../test/harness/createKeyValueStorage';
 import { BillingError } from '../../services/billing/Billing';
 import { loadPremiumStore } from '../premiumStore';
 
 const PRODUCT_ID = 'premium.monthly';
 
 function createServices() {
-  const values = new Map();
   const clock = { time: 0, getNow: () => new Date(clock.time) };
-  const keyValueStorage = {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-  };
-  return { clock, keyValueStorage, billing: new FakeBilling(clock) };
+  return { clock, keyValueStorage: createKeyValueStorage(), billing: new FakeBilling(clock) };
 }
 
 test.each([

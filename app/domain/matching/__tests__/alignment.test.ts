@@ -1,8 +1,5 @@
 import { startReading } from './startReading';
-
-const STORY =
-  'Mia found a shell on the beach. She washed it in a rock pool. ' +
-  'Her brother wanted to keep it. They carried it home together.';
+import { STORY } from './story';
 
 describe('reading in order', () => {
   test('turns each word correct on the first partial result that contains it', () => {

@@ -40,6 +40,7 @@ export function startReading(text, pronunciations = createEmptyTable('en'), rang
   return {
     matcher,
     passage,
+    sendHypothesis,
     sendPartial: (transcript) => sendHypothesis(transcript, false),
     sendFinal: (transcript) => sendHypothesis(transcript, true),
     sendWordByWord,

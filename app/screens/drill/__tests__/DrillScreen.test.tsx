@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../test/harness/createTestDevice';
+import { selectRows } from '../../../../test/harness/databaseQueries';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
-import { addPassage, addSessions, selectRows } from '../../../../test/harness/seedData';
+import { addPassage, addSessions } from '../../../../test/harness/seedData';
 import { openTab, press, sayWords } from '../../../../test/harness/userActions';
 
 const TEXT = 'We think the ship and the boat sail under a bright moon tonight.';

@@ -2,13 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
 import { createOcrPage } from '../../../../test/fixtures/ocr/createOcrPage';
-import {
-  getAccuracyHeading,
-  setPageText,
-  setStorageFull,
-} from '../../../../test/harness/practiceHelpers';
+import { countRows } from '../../../../test/harness/databaseQueries';
+import { setPageText, setStorageFull } from '../../../../test/harness/deviceState';
+import { getAccuracyHeading } from '../../../../test/harness/practiceHelpers';
 import { renderApp } from '../../../../test/harness/renderApp';
-import { countRows } from '../../../../test/harness/seedData';
 import {
   chooseSource,
   press,

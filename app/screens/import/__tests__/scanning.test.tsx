@@ -3,10 +3,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestDevice } from '../../../../test/harness/createTestDevice';
-import { setPageText } from '../../../../test/harness/practiceHelpers';
+import { countRows } from '../../../../test/harness/databaseQueries';
+import { setPageText } from '../../../../test/harness/deviceState';
 import { advanceTime, relaunchAfterCrash, renderApp } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
-import { countRows } from '../../../../test/harness/seedData';
 import { chooseSource, press, scanPage, typeText } from '../../../../test/harness/userActions';
 
 let device;

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../test/harness/createTestDevice';
+import { countRows } from '../../../../test/harness/databaseQueries';
+import { grantPremium, revokePremium } from '../../../../test/harness/deviceState';
 import { renderApp } from '../../../../test/harness/renderApp';
-import {
-  addLibraryPassage,
-  addSession,
-  countRows,
-  grantPremium,
-} from '../../../../test/harness/seedData';
+import { addLibraryPassage, addSession } from '../../../../test/harness/seedData';
 import { openTab, press, readAloud } from '../../../../test/harness/userActions';
 import { reopenApp } from '../../../../test/harness/reopenApp';
 
@@ -145,7 +142,7 @@ describe('after Premium lapses', () => {
   }
 
   function endPremium(device) {
-    device.billing.entitlement = { isPremium: false, expiresAt: null };
+    revokePremium(device);
     return reopenApp();
   }
 

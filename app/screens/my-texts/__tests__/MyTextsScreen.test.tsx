@@ -1,10 +1,11 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../test/harness/createTestDevice';
-import { setStorageFull } from '../../../../test/harness/practiceHelpers';
+import { countRows } from '../../../../test/harness/databaseQueries';
+import { setStorageFull } from '../../../../test/harness/deviceState';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
-import { addPassage, addSession, countRows } from '../../../../test/harness/seedData';
-import { press, scanPage, typeText } from '../../../../test/harness/userActions';
+import { addPassage, addSession } from '../../../../test/harness/seedData';
+import { confirmDeletion, press, scanPage, typeText } from '../../../../test/harness/userActions';
 
 /** Stores an older "Cat story" and a newer "Moon poem", runs `arrangeDevice`, and launches the app. */
 async function renderList(arrangeDevice = async (_device, _olderPassage) => {}) {
@@ -15,11 +16,6 @@ async function renderList(arrangeDevice = async (_device, _olderPassage) => {}) 
   jest.advanceTimersByTime(60_000);
   await arrangeDevice(device, olderPassage);
   return renderApp(device);
-}
-
-async function confirmDeletion() {
-  const dialog = within(screen.getByLabelText(/^Delete “/));
-  await advanceTime(0, () => fireEvent.press(dialog.getByRole('button', { name: 'Delete' })));
 }
 
 function queryRow(name) {

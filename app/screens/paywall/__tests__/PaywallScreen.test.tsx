@@ -2,15 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createTestDevice } from '../../../../test/harness/createTestDevice';
+import { countRows } from '../../../../test/harness/databaseQueries';
+import { grantPremium } from '../../../../test/harness/deviceState';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
-import {
-  addPassage,
-  addSession,
-  addSessions,
-  countRows,
-  grantPremium,
-} from '../../../../test/harness/seedData';
+import { addPassage, addSession, addSessions } from '../../../../test/harness/seedData';
 import { openTab, press, pressTwice } from '../../../../test/harness/userActions';
 import { unavailableBilling } from '../../../services/billing/unavailableBilling';
 

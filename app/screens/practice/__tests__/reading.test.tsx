@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import {
-  getAccuracyHeading,
-  openPassage,
-  setStorageFull,
-} from '../../../../test/harness/practiceHelpers';
+import { countRows } from '../../../../test/harness/databaseQueries';
+import { grantPremium, setStorageFull } from '../../../../test/harness/deviceState';
+import { getAccuracyHeading, openPassage } from '../../../../test/harness/practiceHelpers';
 import { advanceTime, relaunchAfterCrash } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
-import { countRows, grantPremium } from '../../../../test/harness/seedData';
 import { press, pressTwice, readAloud, sayWords } from '../../../../test/harness/userActions';
 
 const UNAVAILABLE_MESSAGE = "Speech recognition for this language isn't available on this device";

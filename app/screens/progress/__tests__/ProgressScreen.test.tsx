@@ -5,9 +5,11 @@ import { subDays } from 'date-fns/subDays';
 import { Circle, Polyline } from 'react-native-svg';
 
 import { createTestDevice, START_DATE } from '../../../../test/harness/createTestDevice';
+import { grantPremium, revokePremium } from '../../../../test/harness/deviceState';
+import { getAccuracyHeading } from '../../../../test/harness/practiceHelpers';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
-import { addPassage, addSession, grantPremium } from '../../../../test/harness/seedData';
+import { addPassage, addSession } from '../../../../test/harness/seedData';
 import { openTab, press, sayWords } from '../../../../test/harness/userActions';
 
 const HISTORY_ROW = { name: /^Cat story, / };
@@ -144,7 +146,7 @@ describe('History', () => {
 
     await press(/^Cat story, Yesterday/);
 
-    expect(screen.getByRole('heading', { name: '80.0% accuracy' })).toBeOnTheScreen();
+    expect(getAccuracyHeading('80.0%')).toBeOnTheScreen();
   });
 
   test('loads the next page only at the end of the list', async () => {
@@ -162,7 +164,7 @@ describe('History', () => {
   test('is locked but not deleted while Premium has lapsed', async () => {
     const device = await openProgress(createSessions(4, 3, 2, 1, 0), { isPremium: true });
 
-    device.billing.entitlement = { isPremium: false, expiresAt: null };
+    revokePremium(device);
     await reopenApp();
     const lapsedRowCount = screen.getAllByRole('button', HISTORY_ROW).length;
     grantPremium(device);

@@ -2,15 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { createTestDevice } from '../../../../test/harness/createTestDevice';
+import { selectRows } from '../../../../test/harness/databaseQueries';
+import { grantPremium, revokePremium } from '../../../../test/harness/deviceState';
+import { getAccuracyHeading } from '../../../../test/harness/practiceHelpers';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
-import {
-  addPassage,
-  addSession,
-  grantPremium,
-  selectRows,
-} from '../../../../test/harness/seedData';
-import { openTab, press, readAloud } from '../../../../test/harness/userActions';
+import { addPassage, addSession } from '../../../../test/harness/seedData';
+import { confirmDeletion, openTab, press, readAloud } from '../../../../test/harness/userActions';
 
 /** Misses "mat", and does not reach the second sentence. */
 const PARTIAL_READING = 'the cat sat on the';
@@ -38,7 +36,7 @@ async function openHistoryRow(rowName = /^Cat story/) {
 test('shows a free user the figures and missed words, but no report', async () => {
   await finishReading();
 
-  expect(screen.getByRole('heading', { name: '50.0% accuracy' })).toBeOnTheScreen();
+  expect(getAccuracyHeading('50.0%')).toBeOnTheScreen();
   for (const text of ['You have made a start!', '25', '0:12', 'mat', '4 words not reached'])
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.queryByText('By sentence')).toBeNull();
@@ -198,11 +196,11 @@ describe('the recording', () => {
 test('keeps the score and missed words of a deleted passage', async () => {
   await launchApp({ isPremium: true, sessions: [{ missedTokenIndexes: [1] }] });
   await press('Delete Cat story');
-  await advanceTime(0, () => fireEvent.press(screen.getByLabelText('Delete')));
+  await confirmDeletion();
 
   await openHistoryRow();
 
-  expect(screen.getByRole('heading', { name: '90.0% accuracy' })).toBeOnTheScreen();
+  expect(getAccuracyHeading('90.0%')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'cat' })).toBeOnTheScreen();
   expect(screen.getByText(/^This text has been deleted/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Practise again' })).toBeNull();
@@ -213,7 +211,7 @@ test('locks an open older result when Premium lapses', async () => {
   const device = await launchApp({ isPremium: true, sessions });
   await openHistoryRow(/^Cat story.* 90%$/);
 
-  device.billing.entitlement = { isPremium: false, expiresAt: null };
+  revokePremium(device);
   await reopenApp();
 
   expect(screen.getByText('Premium keeps every session in your history.')).toBeOnTheScreen();

@@ -4,14 +4,10 @@ import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 
 import { createTestDevice } from '../../../../test/harness/createTestDevice';
+import { countRows, selectRows } from '../../../../test/harness/databaseQueries';
+import { grantPremium } from '../../../../test/harness/deviceState';
 import { advanceTime, relaunchAfterCrash, renderApp } from '../../../../test/harness/renderApp';
-import {
-  addPassage,
-  addSession,
-  countRows,
-  grantPremium,
-  selectRows,
-} from '../../../../test/harness/seedData';
+import { addPassage, addSession } from '../../../../test/harness/seedData';
 import { openTab, press, sayWords, scanPage } from '../../../../test/harness/userActions';
 import { DICTIONARY_CREDITS } from '../../../domain/dictionary/credits';
 

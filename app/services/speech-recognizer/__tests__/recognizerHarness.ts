@@ -3,8 +3,7 @@ import { Platform } from 'react-native';
 import { resetAppState } from '../../../../test/native/appState';
 import { resetFileSystem } from '../../../../test/native/expoFileSystem';
 import { nativeRecognizer } from '../../../../test/native/expoSpeechRecognition';
-import { createMatcher } from '../../../domain/matching/createMatcher';
-import { tokenizeText } from '../../../domain/text/tokenizeText';
+import { startReading } from '../../../domain/matching/__tests__/startReading';
 import { createAudioSession } from '../../audio-session/createAudioSession';
 import { createDeviceRecognizer } from '../createDeviceRecognizer';
 
@@ -55,17 +54,10 @@ export async function startListening(recognizer, options = {}) {
 
 /** Returns the words of `text` that `events` turn correct, in the order of the text. */
 export function getCorrectWords(events, text = 'The cat sat on the mat. The dog ran home.') {
-  const passage = tokenizeText(text, 'en');
-  const matcher = createMatcher({
-    passage,
-    range: { tokenStart: 0, tokenEnd: passage.tokens.length },
-    pronunciations: { language: 'en', getSoundKeys: () => [], segmentWords: () => [] },
-  });
-  const correctIndexes = events.flatMap((event) => {
-    if (event.type === 'restarted') matcher.endSegment();
-    if (event.type !== 'hypothesis') return [];
-    return matcher.matchHypothesis(event.hypothesis).correctTokenIndexes;
-  });
-  const correctTokens = passage.tokens.filter(({ index }) => correctIndexes.includes(index));
-  return correctTokens.map((token) => token.text).join(' ');
+  const reading = startReading(text);
+  for (const { type, hypothesis } of events) {
+    if (type === 'restarted') reading.matcher.endSegment();
+    if (type === 'hypothesis') reading.sendHypothesis(hypothesis.transcript, hypothesis.isFinal);
+  }
+  return reading.getCorrectText();
 }

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import { createTestDevice } from '../../../../test/harness/createTestDevice';
-import { setStorageFull } from '../../../../test/harness/practiceHelpers';
-import { addPassage, countRows, grantPremium } from '../../../../test/harness/seedData';
+import { countRows } from '../../../../test/harness/databaseQueries';
+import { grantPremium, setStorageFull } from '../../../../test/harness/deviceState';
+import { addPassage } from '../../../../test/harness/seedData';
 import { createAppContext } from '../../createAppContext';
 import { createPractice } from '../createPractice';
 

@@ -4,7 +4,7 @@ import { createTestDevice } from '../../test/harness/createTestDevice';
 import { countRows, selectRows } from '../../test/harness/databaseQueries';
 import { renderApp } from '../../test/harness/renderApp';
 import { addPassage, addSession } from '../../test/harness/seedData';
-import { openTab, press } from '../../test/harness/userActions';
+import { openTab, pressControl } from '../../test/harness/userActions';
 
 const PASSAGE_ROW = { name: /^Cat story, English/ };
 
@@ -50,7 +50,7 @@ test.each([
   await renderApp(device);
   expect(screen.getByText('Readlark could not start')).toBeOnTheScreen();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByRole('button', PASSAGE_ROW)).toBeOnTheScreen();
   expect(device.fileStorage.listFiles()).toHaveLength(1);
@@ -65,12 +65,12 @@ test('recovers from a rendering error with Retry', async () => {
   getNow.mockImplementation(() => {
     throw new Error('The clock is unreadable.');
   });
-  await press(/^Delete Cat story/);
+  await pressControl(/^Delete Cat story/);
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
   getNow.mockRestore();
   logError.mockRestore();
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByRole('button', PASSAGE_ROW)).toBeOnTheScreen();
 });
@@ -82,7 +82,7 @@ test('offers Retry on a tab whose data does not load', async () => {
   expect(screen.getByText('This did not load')).toBeOnTheScreen();
 
   query.mockRestore();
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByRole('heading', { name: 'History' })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { countRows } from '../harness/databaseQueries';
 import { renderApp } from '../harness/renderApp';
-import { chooseSource, press, typeText } from '../harness/userActions';
+import { chooseSource, pressControl, typeText } from '../harness/userActions';
 
 const FORTY_WORDS = 'Every morning the baker opens his shop before sunrise, smiling. '.repeat(4);
 
@@ -12,7 +12,7 @@ test('lists a pasted text under the default title', async () => {
 
   await chooseSource('Paste');
   await typeText('Text', FORTY_WORDS);
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     await screen.findAllByRole('button', { name: /^Text 13 Jan 2027, English, 40 words/ }),
@@ -24,7 +24,7 @@ test('explains a denied camera, offers Settings and creates no passage', async (
   device.imageSource.outcome = 'permissionDenied';
 
   await chooseSource('Camera');
-  await press('Open Settings');
+  await pressControl('Open Settings');
 
   expect(screen.getByText(/needs the camera to see your page/)).toBeOnTheScreen();
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);

@@ -16,7 +16,7 @@ import {
 } from '../harness/practiceHelpers';
 import { advanceTime } from '../harness/renderApp';
 import { reopenApp } from '../harness/reopenApp';
-import { longPress, press, sayWords } from '../harness/userActions';
+import { longPressButton, pressControl, sayWords } from '../harness/userActions';
 import { nativeSynthesizer } from '../native/expoSpeech';
 import { nativeRecognizer } from '../native/expoSpeechRecognition';
 
@@ -31,7 +31,7 @@ test('highlights each word in order as the voice says it', async () => {
   const device = await openPassage();
   const highlightedWords = [];
 
-  await press('Play');
+  await pressControl('Play');
   for (const charIndex of [0, 4, 8]) {
     await emitBoundary(device, charIndex);
     highlightedWords.push(getMarkedWords('being spoken'));
@@ -42,10 +42,10 @@ test('highlights each word in order as the voice says it', async () => {
 
 test('stops the audio and the highlight on Pause', async () => {
   const device = await openPassage();
-  await press('Play');
+  await pressControl('Play');
   await emitBoundary(device, 4);
 
-  await press('Pause');
+  await pressControl('Pause');
   await advanceTime(0, () => device.synthesizer.utterances[0].onWordBoundary(8));
 
   expect(device.synthesizer.activeUtterance).toBeNull();
@@ -55,10 +55,10 @@ test('stops the audio and the highlight on Pause', async () => {
 test('turns 10 of 20 words green and scores them 50.0%', async () => {
   const device = await openPassage({ text: TWENTY_WORDS });
 
-  await press('Read');
+  await pressControl('Read');
   await sayWords(device, FIRST_TEN_WORDS);
   const correctWords = getMarkedWords('correct');
-  await press('Stop');
+  await pressControl('Stop');
 
   expect(correctWords).toBe(FIRST_TEN_WORDS);
   expect(getAccuracyHeading('50.0%')).toBeOnTheScreen();
@@ -67,9 +67,9 @@ test('turns 10 of 20 words green and scores them 50.0%', async () => {
 test('discards a silent session and leaves the counter unchanged', async () => {
   const device = await openPassage();
 
-  await press('Read');
+  await pressControl('Read');
   await advanceTime(15_000);
-  await press('Stop');
+  await pressControl('Stop');
 
   expect(screen.getByText(/No session was used/)).toBeOnTheScreen();
   expect(screen.getByText(/5 of 5 left this week/)).toBeOnTheScreen();
@@ -79,7 +79,7 @@ test('discards a silent session and leaves the counter unchanged', async () => {
 test('shows the IPA, part of speech and definition of a word from the bundled dictionary', async () => {
   await openPassage();
 
-  await press('cat');
+  await pressControl('cat');
 
   expect(await screen.findByText(/^\/ˈ?kæt\/$/)).toBeOnTheScreen();
   expect(screen.getByText('noun')).toBeOnTheScreen();
@@ -89,7 +89,7 @@ test('shows the IPA, part of speech and definition of a word from the bundled di
 test('speaks only the sentence that is tapped on a photo', async () => {
   const device = await openPhotoPassage([PAGE_TEXT]);
 
-  await press('A dog ran home.');
+  await pressControl('A dog ran home.');
   await finishUtterance(device);
 
   expect(getSpokenTexts(device)).toEqual(['A dog ran home.']);
@@ -97,11 +97,11 @@ test('speaks only the sentence that is tapped on a photo', async () => {
 
 test('listens only for the sentence that is tapped on a photo', async () => {
   const device = await openPhotoPassage([PAGE_TEXT]);
-  await press('A dog ran home.');
+  await pressControl('A dog ran home.');
 
-  await press('Read');
+  await pressControl('Read');
   await sayWords(device, 'the cat sat on the mat a dog ran');
-  await press('Stop');
+  await pressControl('Stop');
 
   expect(getAccuracyHeading('75.0%')).toBeOnTheScreen();
 });
@@ -119,12 +119,12 @@ describe('with the device adapters', () => {
       device.recognizer = createDeviceRecognizer(audioSession);
       device.synthesizer = createDeviceSynthesizer(audioSession);
     });
-    await press('Read');
+    await pressControl('Read');
   });
 
   async function emitModelVoiceEcho() {
     await emitPartial('the');
-    await longPress('cat, next');
+    await longPressButton('cat, next');
     await emitPartial('the cat');
     await advanceTime(2_000, () => nativeSynthesizer.finishUtterance());
   }

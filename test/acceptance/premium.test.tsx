@@ -4,7 +4,7 @@ import { createTestDevice } from '../harness/createTestDevice';
 import { countRows } from '../harness/databaseQueries';
 import { renderApp } from '../harness/renderApp';
 import { addPassage, addSessions } from '../harness/seedData';
-import { openTab, press, readAloud } from '../harness/userActions';
+import { openTab, pressControl, readAloud } from '../harness/userActions';
 
 const PAYWALL_HEADING = { name: 'Read as much as you like' };
 
@@ -17,22 +17,22 @@ async function launchWithSessions(sessionCount) {
 async function openSpanishLibrary() {
   await renderApp();
   await openTab('Library');
-  await press('English');
-  await press('Spanish', 'radio');
+  await pressControl('English');
+  await pressControl('Spanish', 'radio');
 }
 
 async function buyPremium() {
   await openTab('Settings');
-  await press(/^Readlark Premium/);
-  await press('Buy');
+  await pressControl(/^Readlark Premium/);
+  await pressControl('Buy');
 }
 
 describe('weekly limit', () => {
   test('opens the Paywall instead of the microphone after five counted sessions', async () => {
     const device = await launchWithSessions(5);
-    await press(/^Cat story/);
+    await pressControl(/^Cat story/);
 
-    await press('Read');
+    await pressControl('Read');
 
     expect(screen.getByRole('heading', PAYWALL_HEADING)).toBeOnTheScreen();
     expect(screen.getByText(/^You have used your 5 free sessions/)).toBeOnTheScreen();
@@ -41,11 +41,11 @@ describe('weekly limit', () => {
 
   test('allows a fifth session, but not Practise again after it', async () => {
     const device = await launchWithSessions(4);
-    await press(/^Cat story/);
+    await pressControl(/^Cat story/);
     await readAloud(device, 'the cat sat');
 
-    await press('Practise again');
-    await press('Read');
+    await pressControl('Practise again');
+    await pressControl('Read');
 
     expect(countRows(device, 'sessions')).toBe(5);
     expect(screen.getByRole('heading', PAYWALL_HEADING)).toBeOnTheScreen();
@@ -58,7 +58,7 @@ describe('library lock', () => {
     async (title) => {
       await openSpanishLibrary();
 
-      await press(new RegExp(`^${title}`));
+      await pressControl(new RegExp(`^${title}`));
 
       expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
       expect(screen.getByRole('button', { name: 'Read' })).toBeEnabled();
@@ -68,7 +68,7 @@ describe('library lock', () => {
   test('opens the Paywall for the third item', async () => {
     await openSpanishLibrary();
 
-    await press(/^En el mercado/);
+    await pressControl(/^En el mercado/);
 
     expect(screen.getByRole('heading', PAYWALL_HEADING)).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('a purchase', () => {
     await buyPremium();
 
     await openTab('My Texts');
-    await press(/^Cat story/);
+    await pressControl(/^Cat story/);
     expect(screen.getByText('English · UK')).toBeOnTheScreen();
     expect(screen.queryByText(/left this week/)).toBeNull();
   });
@@ -90,8 +90,8 @@ describe('a purchase', () => {
     await launchWithSessions(5);
     await openTab('Progress');
 
-    await press('See them with Premium');
-    await press('Buy');
+    await pressControl('See them with Premium');
+    await pressControl('Buy');
 
     expect(screen.getAllByRole('button', { name: /^Cat story, Today/ })).toHaveLength(5);
     expect(screen.queryByText('Your older sessions are safe')).toBeNull();
@@ -101,7 +101,7 @@ describe('a purchase', () => {
     const device = await launchWithSessions(5);
     await buyPremium();
     await openTab('My Texts');
-    await press(/^Cat story/);
+    await pressControl(/^Cat story/);
 
     await readAloud(device, 'the cat sat');
 

@@ -7,12 +7,12 @@ import { countRows, selectRows } from '../harness/databaseQueries';
 import { grantPremium } from '../harness/deviceState';
 import { renderApp } from '../harness/renderApp';
 import { addPassage, addSession, addSessions } from '../harness/seedData';
-import { confirmDeletion, openTab, press, readAloud } from '../harness/userActions';
+import { confirmDeletion, openTab, pressControl, readAloud } from '../harness/userActions';
 
 async function deleteAllData() {
   await openTab('Settings');
-  await press('Delete all data');
-  await press('Delete everything');
+  await pressControl('Delete all data');
+  await pressControl('Delete everything');
 }
 
 async function launchWithPassage({ isPremium }) {
@@ -68,16 +68,16 @@ describe('Delete all data', () => {
 describe('recordings', () => {
   test('are not made without Premium', async () => {
     const device = await launchWithPassage({ isPremium: false });
-    await press(/^Cat story/);
+    await pressControl(/^Cat story/);
 
-    await press('Read');
+    await pressControl('Read');
 
     expect(device.recognizer.activeOptions).toMatchObject({ shouldRecord: false });
   });
 
   test('move from the cache to app storage with their session', async () => {
     const device = await launchWithPassage({ isPremium: true });
-    await press(/^Cat story/);
+    await pressControl(/^Cat story/);
 
     await readAloud(device, 'the cat sat');
 
@@ -89,10 +89,10 @@ describe('recordings', () => {
 
   test('are deleted with a discarded session', async () => {
     const device = await launchWithPassage({ isPremium: true });
-    await press(/^Cat story/);
+    await pressControl(/^Cat story/);
 
-    await press('Read');
-    await press('Stop');
+    await pressControl('Read');
+    await pressControl('Stop');
 
     expect(countRows(device, 'sessions')).toBe(0);
     expect(device.fileStorage.listFiles()).toEqual([]);
@@ -106,7 +106,7 @@ describe('recordings', () => {
     await addSession(device, await addPassage(device), { hasRecording: true });
     await renderApp(device);
 
-    await press('Delete Cat story');
+    await pressControl('Delete Cat story');
     await confirmDeletion();
 
     expect(keptPaths).toHaveLength(1);

@@ -4,7 +4,7 @@ import { createTestDevice } from './createTestDevice';
 import { setPageText } from './deviceState';
 import { advanceTime, renderApp } from './renderApp';
 import { addPassage } from './seedData';
-import { chooseSource, press } from './userActions';
+import { chooseSource, pressControl } from './userActions';
 
 /** Launches the app with one pasted passage and opens it. `arrangeDevice` runs before the launch. */
 export async function openPassage(passage = {}, arrangeDevice = (_device) => {}) {
@@ -12,7 +12,7 @@ export async function openPassage(passage = {}, arrangeDevice = (_device) => {})
   await addPassage(device, passage);
   arrangeDevice(device);
   await renderApp(device);
-  await press(/^Cat story,/);
+  await pressControl(/^Cat story,/);
   return device;
 }
 
@@ -21,11 +21,11 @@ export async function openPhotoPassage(pageTexts) {
   const device = await renderApp();
   for (const [index, text] of pageTexts.entries()) {
     setPageText(device, text);
-    await (index === 0 ? chooseSource('Camera') : press('Add another page'));
-    await press('Use this page');
+    await (index === 0 ? chooseSource('Camera') : pressControl('Add another page'));
+    await pressControl('Use this page');
   }
-  await press('Save');
-  await press(/^Text 13 Jan 2027,/);
+  await pressControl('Save');
+  await pressControl(/^Text 13 Jan 2027,/);
   return device;
 }
 

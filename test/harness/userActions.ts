@@ -2,13 +2,13 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { advanceTime } from './renderApp';
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
 }
 
 export function openTab(name) {
-  return press(name, 'tab');
+  return pressControl(name, 'tab');
 }
 
 export async function typeText(label, text) {
@@ -23,20 +23,20 @@ export function sayWords(device, transcript) {
 
 /** Taps Read, says `transcript`, and taps Stop `durationSec` seconds later. */
 export async function readAloud(device, transcript, durationSec = 12) {
-  await press('Read');
+  await pressControl('Read');
   await sayWords(device, transcript.split(' ')[0]);
   await advanceTime(durationSec * 1000);
   await sayWords(device, transcript);
-  await press('Stop');
+  await pressControl('Stop');
 }
 
-export async function longPress(name) {
+export async function longPressButton(name) {
   fireEvent(await screen.findByRole('button', { name }), 'longPress');
   await advanceTime();
 }
 
 /** Delivers both taps before the app can render the first. */
-export async function pressTwice(name) {
+export async function pressButtonTwice(name) {
   const button = await screen.findByRole('button', { name });
   await advanceTime(0, () => {
     fireEvent.press(button);
@@ -45,14 +45,14 @@ export async function pressTwice(name) {
 }
 
 export async function chooseSource(source) {
-  await press('Add');
-  await press(new RegExp(`^${source},`));
+  await pressControl('Add');
+  await pressControl(new RegExp(`^${source},`));
 }
 
 /** Goes from My Texts to the Review of one photographed page. */
 export async function scanPage() {
   await chooseSource('Camera');
-  await press('Use this page');
+  await pressControl('Use this page');
 }
 
 /** Taps Delete in the dialog that asks about one passage. */

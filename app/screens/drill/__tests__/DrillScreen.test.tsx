@@ -4,7 +4,7 @@ import { createTestDevice } from '../../../../test/harness/createTestDevice';
 import { selectRows } from '../../../../test/harness/databaseQueries';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
 import { addPassage, addSessions } from '../../../../test/harness/seedData';
-import { openTab, press, sayWords } from '../../../../test/harness/userActions';
+import { openTab, pressControl, sayWords } from '../../../../test/harness/userActions';
 
 const TEXT = 'We think the ship and the boat sail under a bright moon tonight.';
 const TH_TIP = 'Put your tongue between your teeth and blow gently: th.';
@@ -20,13 +20,13 @@ async function openDrill({ sessionCount = 1, arrangeDevice = () => {}, ...option
   await renderApp(device);
   await openTab('Progress');
   fireEvent.press(screen.getAllByRole('button', { name: /^Cat story/ })[0]);
-  await press('Practise these');
+  await pressControl('Practise these');
   await screen.findByText(/^Word 1 of/);
   return device;
 }
 
 async function attemptWord(device, transcript) {
-  await press(/^(Say it|Try again)$/);
+  await pressControl(/^(Say it|Try again)$/);
   await sayWords(device, transcript);
   await advanceTime(SPEECH_END_TIMEOUT_MS);
 }
@@ -43,7 +43,7 @@ test('shows the word with its IPA and sentence, and says it', async () => {
 test('plays the word slowly', async () => {
   const device = await openDrill();
 
-  await press('Play slowly');
+  await pressControl('Play slowly');
 
   expect(device.synthesizer.activeUtterance).toMatchObject({ text: 'think', rate: 0.5 });
 });
@@ -51,7 +51,7 @@ test('plays the word slowly', async () => {
 test('takes at most five words, content words first', async () => {
   const device = await openDrill({ missedTokenIndexes: [0, 1, 2, 3, 4, 6, 11] });
 
-  for (let index = 0; index < 5; index += 1) await press('Skip');
+  for (let index = 0; index < 5; index += 1) await pressControl('Skip');
 
   const spokenWords = device.synthesizer.utterances.map(({ text }) => text);
   expect(spokenWords).toEqual(['think', 'ship', 'boat', 'moon', 'We']);
@@ -61,7 +61,7 @@ test('takes at most five words, content words first', async () => {
 test('celebrates a correct word and closes the microphone', async () => {
   const device = await openDrill();
 
-  await press('Say it');
+  await pressControl('Say it');
   await sayWords(device, 'think');
 
   expect(screen.getByText('You got it!')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ test('celebrates a correct word and closes the microphone', async () => {
 test('silences the voice and records nothing while it listens', async () => {
   const device = await openDrill();
 
-  await press('Say it');
+  await pressControl('Say it');
 
   expect(device.synthesizer.activeUtterance).toBeNull();
   expect(device.recognizer.activeOptions).toMatchObject({ shouldRecord: false });
@@ -112,7 +112,7 @@ test('offers the next word after three attempts', async () => {
 test('gives each word its own three tries', async () => {
   const device = await openDrill();
   for (let index = 0; index < 2; index += 1) await attemptWord(device, 'banana');
-  await press('Skip');
+  await pressControl('Skip');
 
   await attemptWord(device, 'banana');
 
@@ -123,7 +123,7 @@ test('stops listening after silence, which is not a try', async () => {
   const device = await openDrill();
   for (let index = 0; index < 2; index += 1) await attemptWord(device, 'banana');
 
-  await press('Try again');
+  await pressControl('Try again');
   await advanceTime(SILENCE_TIMEOUT_MS);
 
   expect(screen.getByText('Readlark heard nothing')).toBeOnTheScreen();
@@ -132,10 +132,10 @@ test('stops listening after silence, which is not a try', async () => {
 
 test('closes the microphone on Skip, and starts the next word afresh', async () => {
   const device = await openDrill();
-  await press('Say it');
+  await pressControl('Say it');
   await sayWords(device, 'banana');
 
-  await press('Skip');
+  await pressControl('Skip');
 
   expect(device.recognizer.activeOptions).toBeNull();
   expect(screen.getByRole('heading', { name: 'ship' })).toBeOnTheScreen();
@@ -144,9 +144,9 @@ test('closes the microphone on Skip, and starts the next word afresh', async () 
 
 test('closes the microphone on leaving', async () => {
   const device = await openDrill();
-  await press('Say it');
+  await pressControl('Say it');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(device.recognizer.activeOptions).toBeNull();
 });
@@ -154,7 +154,7 @@ test('closes the microphone on leaving', async () => {
 test('silences the voice on leaving', async () => {
   const device = await openDrill();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(device.synthesizer.activeUtterance).toBeNull();
 });
@@ -170,9 +170,9 @@ test('offers Settings and Skip without the microphone permission', async () => {
 test('ends with a summary of each word', async () => {
   const device = await openDrill();
 
-  await press('Skip');
+  await pressControl('Skip');
   await attemptWord(device, 'ship');
-  await press('Finish');
+  await pressControl('Finish');
 
   const rowTexts = screen.getAllByText(/^(think|ship|Got it|For next time)$/);
   expect(screen.getByRole('heading', { name: '1 of 2' })).toBeOnTheScreen();
@@ -190,9 +190,9 @@ test('works with no free session left, and changes no stored session', async () 
   const storedRows = await selectRows(device, query);
 
   await attemptWord(device, 'think');
-  await press('Next word');
+  await pressControl('Next word');
   await attemptWord(device, 'ship');
-  await press('Finish');
+  await pressControl('Finish');
 
   expect(screen.getByText('You got them all!')).toBeOnTheScreen();
   expect(await selectRows(device, query)).toEqual(storedRows);

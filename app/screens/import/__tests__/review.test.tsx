@@ -8,8 +8,8 @@ import { getAccuracyHeading } from '../../../../test/harness/practiceHelpers';
 import { renderApp } from '../../../../test/harness/renderApp';
 import {
   chooseSource,
-  press,
-  pressTwice,
+  pressControl,
+  pressButtonTwice,
   readAloud,
   scanPage,
   typeText,
@@ -39,8 +39,8 @@ function replaceWord(word, replacement) {
 }
 
 async function chooseLanguage(name) {
-  await press(/^Language,/);
-  await press(name, 'radio');
+  await pressControl(/^Language,/);
+  await pressControl(name, 'radio');
 }
 
 function listStoredTexts(device) {
@@ -54,7 +54,7 @@ test.each([
 ])('blocks Save of %j with a reason', async (text, reason) => {
   const device = await pasteText(text);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(reason)).toBeOnTheScreen();
   expect(countRows(device, 'passages')).toBe(0);
@@ -64,10 +64,10 @@ test('saves the clipboard with the chosen title and language', async () => {
   getStringAsync.mockResolvedValueOnce('El gato duerme.');
   await pasteText('');
 
-  await press('Paste from clipboard');
+  await pressControl('Paste from clipboard');
   await typeText('Title', 'Gato');
   await chooseLanguage('Spanish');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: /^Gato, Spanish, 3 words/ })).toBeOnTheScreen();
 });
@@ -75,7 +75,7 @@ test('saves the clipboard with the chosen title and language', async () => {
 test('says when the clipboard is empty', async () => {
   await pasteText('');
 
-  await press('Paste from clipboard');
+  await pressControl('Paste from clipboard');
 
   expect(screen.getByText(/nothing to paste/)).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('saves exactly 5,000 characters as one text', async () => {
   const text = `${SHORT_TEXT} `.repeat(249) + 'The stars are small.';
   const device = await pasteText(text);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(listStoredTexts(device).map(({ length }) => length)).toEqual([5_000]);
 });
@@ -93,7 +93,7 @@ test('splits a longer text at sentence ends and loses nothing', async () => {
   const text = 'A small owl flew over the dark wood. '.repeat(300).trim();
   const device = await pasteText(text);
 
-  await press('Save in 3 parts');
+  await pressControl('Save in 3 parts');
 
   const parts = listStoredTexts(device);
   expect(parts.join(' ')).toBe(text);
@@ -114,8 +114,8 @@ test('practises messy text like clean text', async () => {
   const device = await pasteText(
     'The \ufb01ve chil\u00addren\u00a0don’t\r\nlike the cafe\u0301\u200b 🙂 “today”. Bye.',
   );
-  await press('Save');
-  await press(/^Text 13 Jan 2027, English, 9 words/);
+  await pressControl('Save');
+  await pressControl(/^Text 13 Jan 2027, English, 9 words/);
 
   await readAloud(device, "the five children don't like the cafe today bye");
 
@@ -125,7 +125,7 @@ test('practises messy text like clean text', async () => {
 test('stores one text when Save is tapped twice', async () => {
   const device = await pasteText(SHORT_TEXT);
 
-  await pressTwice('Save');
+  await pressButtonTwice('Save');
 
   expect(countRows(device, 'passages')).toBe(1);
 });
@@ -135,11 +135,11 @@ test('keeps a scanned draft and no file when storage is full, and saves it later
   setStorageFull(device, true);
   device.fileStorage.isFull = false;
 
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText(/Your text is not saved yet/)).toBeOnTheScreen();
   expect(device.fileStorage.listFiles()).toEqual([]);
   setStorageFull(device, false);
-  await press('Save');
+  await pressControl('Save');
 
   expect([countRows(device, 'passages'), device.fileStorage.listFiles().length]).toEqual([1, 1]);
 });
@@ -147,7 +147,7 @@ test('keeps a scanned draft and no file when storage is full, and saves it later
 test('leaves an empty draft without a question', async () => {
   await pasteText('');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByRole('heading', { name: 'Add a text' })).toBeOnTheScreen();
 });
@@ -155,8 +155,8 @@ test('leaves an empty draft without a question', async () => {
 test('keeps the draft when the learner chooses not to leave', async () => {
   await pasteText(SHORT_TEXT);
 
-  await press('Back');
-  await press('Keep editing');
+  await pressControl('Back');
+  await pressControl('Keep editing');
 
   expect(getDraftText()).toBe(SHORT_TEXT);
 });
@@ -164,8 +164,8 @@ test('keeps the draft when the learner chooses not to leave', async () => {
 test('discards the draft and its files when the learner confirms leaving', async () => {
   const device = await reviewSamplePage();
 
-  await press('Back');
-  await press('Leave');
+  await pressControl('Back');
+  await pressControl('Leave');
 
   expect(screen.getByRole('heading', { name: 'Add a text' })).toBeOnTheScreen();
   expect([countRows(device, 'passages'), device.fileStorage.temporaryUris.size]).toEqual([0, 0]);
@@ -175,7 +175,7 @@ test('leaves out a block and keeps the edits to the others', async () => {
   await reviewSamplePage();
   await replaceWord('Saturday', 'Sunday');
 
-  await press('Answer the questions.', 'checkbox');
+  await pressControl('Answer the questions.', 'checkbox');
 
   expect(getDraftText()).toMatch(/On Sunday,[^]*sweet apples\.$/);
 });
@@ -184,8 +184,8 @@ test('puts a block back in its position', async () => {
   await reviewSamplePage();
   const recognizedText = getDraftText();
 
-  await press(/^On Saturday/, 'checkbox');
-  await press(/^On Saturday/, 'checkbox');
+  await pressControl(/^On Saturday/, 'checkbox');
+  await pressControl(/^On Saturday/, 'checkbox');
 
   expect(getDraftText()).toBe(recognizedText);
 });
@@ -195,8 +195,8 @@ test('appends another page and keeps the edits', async () => {
   await replaceWord('Saturday', 'Sunday');
   setPageText(device, SHORT_TEXT);
 
-  await press('Add another page');
-  await press('Use this page');
+  await pressControl('Add another page');
+  await pressControl('Use this page');
 
   expect(getDraftText()).toMatch(/On Sunday,[^]*The moon is bright\.$/);
 });
@@ -210,12 +210,12 @@ test('keeps edits and left-out blocks when added pages repeat a running head', a
   setPage('The owl flew away.', 'Draw the owl.');
   await scanPage();
   await replaceWord('flew', 'went');
-  await press('Draw the owl.', 'checkbox');
+  await pressControl('Draw the owl.', 'checkbox');
 
   for (const body of [SHORT_TEXT, 'The fox slept.']) {
     setPage(body, '');
-    await press('Add another page');
-    await press('Use this page');
+    await pressControl('Add another page');
+    await pressControl('Use this page');
   }
 
   expect(getDraftText()).toMatch(/The owl went away\.\s[^]*The fox slept\.$/);
@@ -240,7 +240,7 @@ test.each([
   await replaceWord('Saturday', 'Sunday');
 
   await chooseLanguage('French');
-  await press(answer);
+  await pressControl(answer);
 
   expect(getDraftText()).toContain(word);
   expect(screen.getByRole('button', { name: `Language, ${language}` })).toBeOnTheScreen();

@@ -7,7 +7,12 @@ import { countRows } from '../../../../test/harness/databaseQueries';
 import { setPageText } from '../../../../test/harness/deviceState';
 import { advanceTime, relaunchAfterCrash, renderApp } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
-import { chooseSource, press, scanPage, typeText } from '../../../../test/harness/userActions';
+import {
+  chooseSource,
+  pressControl,
+  scanPage,
+  typeText,
+} from '../../../../test/harness/userActions';
 
 let device;
 beforeEach(async () => {
@@ -26,7 +31,7 @@ function expectNothingStored() {
 test('saves a photographed page with its image and boxes, and clears the cache', async () => {
   await scanPage();
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(device.fileStorage.listFiles()).toHaveLength(1);
   expect(device.fileStorage.temporaryUris.size).toBe(0);
@@ -41,7 +46,7 @@ test.each([
   await chooseSource(source);
   expect(getHeading(title)).toBeOnTheScreen();
 
-  await press('Open Settings');
+  await pressControl('Open Settings');
   device.imageSource.outcome = 'picked';
   await reopenApp();
 
@@ -52,7 +57,7 @@ test('offers Paste when the camera is denied', async () => {
   device.imageSource.outcome = 'permissionDenied';
   await chooseSource('Camera');
 
-  await press('Paste text instead');
+  await pressControl('Paste text instead');
 
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('');
 });
@@ -70,7 +75,7 @@ test('keeps the photo when choosing another one is cancelled', async () => {
   await chooseSource('Camera');
   device.imageSource.outcome = 'cancelled';
 
-  await press('Choose another photo');
+  await pressControl('Choose another photo');
 
   expect(getHeading('Frame your page')).toBeOnTheScreen();
 });
@@ -79,7 +84,7 @@ test('keeps the draft when adding a page is cancelled', async () => {
   await scanPage();
   device.imageSource.outcome = 'cancelled';
 
-  await press('Add another page');
+  await pressControl('Add another page');
 
   expect(screen.getByLabelText('Text')).toHaveDisplayValue(/The Red Kite/);
 });
@@ -90,8 +95,8 @@ test('asks for better light when a page has no text, and retries', async () => {
   expect(getHeading('No readable text; try better light')).toBeOnTheScreen();
   setPageText(device, 'The moon is bright.');
 
-  await press('Retry');
-  await press('Use this page');
+  await pressControl('Retry');
+  await pressControl('Use this page');
 
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('The moon is bright.');
 });
@@ -101,8 +106,8 @@ test('reads a page without text again in another language', async () => {
   await scanPage();
   setPageText(device, '나는 학교에 가요.');
 
-  await press('The page is not in English');
-  await press('Korean', 'radio');
+  await pressControl('The page is not in English');
+  await pressControl('Korean', 'radio');
 
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('나는 학교에 가요.');
 });
@@ -112,11 +117,11 @@ test('applies the rotation and the crop before recognition', async () => {
   const layout = { width: 444, height: 2_000 };
   fireEvent(screen.getByLabelText('Your photo'), 'layout', { nativeEvent: { layout } });
 
-  await press('Rotate');
+  await pressControl('Rotate');
   const [topLeftHandle] = screen.UNSAFE_getAllByType(GestureDetector);
   const drag = [0, 0, 100, 100].map((translationX) => ({ translationX, translationY: 0 }));
   await advanceTime(0, () => fireGestureHandler(topLeftHandle.props.gesture, drag));
-  await press('Use this page');
+  await pressControl('Use this page');
 
   expect(device.imageSource.edits).toEqual([
     { rotationDegrees: 90, crop: { x: 0.25, y: 0, w: 0.75, h: 1 } },
@@ -155,7 +160,7 @@ test.each([
   await chooseSource('PDF');
 
   await typeText('First page', firstPage);
-  await press(label);
+  await pressControl(label);
 
   expect(device.pdfRenderer.renderedPageIndexes).toHaveLength(expectedCount);
   expect(device.pdfRenderer.renderedPageIndexes[0]).toBe(firstPage - 1);
@@ -176,7 +181,7 @@ test('names an unreadable PDF page and saves the others', async () => {
 
   await chooseSource('PDF');
   expect(screen.getByText(/could not read page 2\./)).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
 
   expect(device.fileStorage.listFiles()).toHaveLength(2);
 });
@@ -193,7 +198,7 @@ test('stops a PDF on Cancel and leaves no passage and no file', async () => {
   device.ocr.delayMs = 1_000;
   await chooseSource('PDF');
 
-  await press('Cancel');
+  await pressControl('Cancel');
   await advanceTime(5_000);
 
   expect(device.pdfRenderer.renderedPageIndexes).toEqual([0]);
@@ -207,8 +212,8 @@ test('continues with the photo that was taken while Android destroyed the app', 
   device.imageSource.pendingImage = { uri, width: 1000, height: 1400 };
 
   await renderApp(device);
-  await press('Use this page');
-  await press('Save');
+  await pressControl('Use this page');
+  await pressControl('Save');
 
   expect([...device.fileStorage.urisByPath.values()]).toEqual([uri]);
 });
@@ -218,7 +223,7 @@ test('removes the files of an import that the app died in', async () => {
   const { importFile } = device.fileStorage;
   device.fileStorage.importFile = (...copy) =>
     importFile(...copy).then(() => new Promise(() => {}));
-  await press('Save');
+  await pressControl('Save');
   expect(device.fileStorage.listFiles()).toHaveLength(1);
 
   device = await relaunchAfterCrash(device);

@@ -5,7 +5,7 @@ import { countRows } from '../../../../test/harness/databaseQueries';
 import { grantPremium, revokePremium } from '../../../../test/harness/deviceState';
 import { renderApp } from '../../../../test/harness/renderApp';
 import { addLibraryPassage, addSession } from '../../../../test/harness/seedData';
-import { openTab, press, readAloud } from '../../../../test/harness/userActions';
+import { openTab, pressControl, readAloud } from '../../../../test/harness/userActions';
 import { reopenApp } from '../../../../test/harness/reopenApp';
 
 const FREE_CARD = /^The Cat with Two Names/;
@@ -40,8 +40,8 @@ test('starts on the beginner passages of the practice language', async () => {
 test('filters by language without changing the practice language', async () => {
   const device = await openLibrary();
 
-  await press('English');
-  await press('Chinese', 'radio');
+  await pressControl('English');
+  await pressControl('Chinese', 'radio');
 
   expect(listCardLabels()).toEqual(Array(8).fill(expect.stringMatching(/\d+ characters/)));
   expect(device.keyValueStorage.values.has('settings')).toBe(false);
@@ -51,8 +51,8 @@ test('follows a change of the practice language', async () => {
   await openLibrary();
 
   await openTab('Settings');
-  await press(/^Practice language/);
-  await press('Spanish', 'radio');
+  await pressControl(/^Practice language/);
+  await pressControl('Spanish', 'radio');
   await openTab('Library');
 
   expect(listCardLabels()[0]).toMatch(/^Un gato con tres nombres/);
@@ -65,7 +65,7 @@ test.each([
 ])('locks all but the first two %s passages', async (level, firstTitle) => {
   await openLibrary();
 
-  await press(level, 'radio');
+  await pressControl(level, 'radio');
 
   expect(listCardLabels()[0]).toContain(firstTitle);
   expect(listLockStates()).toEqual([false, false, ...Array(6).fill(true)]);
@@ -95,10 +95,10 @@ test('shows a score as soon as the reading is done', async () => {
   const device = await createTestDevice();
   const { text } = await addLibraryPassage(device, 'en-beginner-1');
   await openLibrary(device);
-  await press(FREE_CARD);
+  await pressControl(FREE_CARD);
 
   await readAloud(device, text.split(/\s+/).slice(0, 6).join(' '));
-  await press('Done');
+  await pressControl('Done');
 
   expect(listCardLabels()[0]).toMatch(/best score 10%$/);
 });
@@ -106,9 +106,9 @@ test('shows a score as soon as the reading is done', async () => {
 test('stores one passage however often an item is opened', async () => {
   const device = await openLibrary();
 
-  await press(FREE_CARD);
-  await press('Back');
-  await press(FREE_CARD);
+  await pressControl(FREE_CARD);
+  await pressControl('Back');
+  await pressControl(FREE_CARD);
 
   expect(countRows(device, 'passages')).toBe(1);
 });
@@ -126,7 +126,7 @@ test('explains a passage that cannot be stored', async () => {
   const device = await openLibrary();
   await device.connection.execAsync('PRAGMA query_only = ON');
 
-  await press(FREE_CARD);
+  await pressControl(FREE_CARD);
 
   expect(screen.getByText(/^That passage did not open/)).toBeOnTheScreen();
 });
@@ -137,7 +137,7 @@ describe('after Premium lapses', () => {
     grantPremium(device);
     const passage = await addLibraryPassage(device, 'en-beginner-3');
     await openLibrary(device);
-    await press(PREMIUM_CARD);
+    await pressControl(PREMIUM_CARD);
     return { device, firstWords: passage.text.split(/\s+/).slice(0, 3).join(' ') };
   }
 
@@ -157,10 +157,10 @@ describe('after Premium lapses', () => {
 
   test('locks the card of a passage that was opened before', async () => {
     const { device } = await openPremiumPassage();
-    await press('Back');
+    await pressControl('Back');
     await endPremium(device);
 
-    await press(PREMIUM_CARD);
+    await pressControl(PREMIUM_CARD);
 
     expect(screen.getByRole('button', { name: 'Buy' })).toBeOnTheScreen();
   });
@@ -172,7 +172,7 @@ describe('after Premium lapses', () => {
       await readAloud(device, firstWords);
       await endPremium(device);
 
-      await press(buttonName);
+      await pressControl(buttonName);
 
       expect(screen.getByText('Premium opens every passage in the Library.')).toBeOnTheScreen();
     },

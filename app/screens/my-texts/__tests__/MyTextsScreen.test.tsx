@@ -5,7 +5,12 @@ import { countRows } from '../../../../test/harness/databaseQueries';
 import { setStorageFull } from '../../../../test/harness/deviceState';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
 import { addPassage, addSession } from '../../../../test/harness/seedData';
-import { confirmDeletion, press, scanPage, typeText } from '../../../../test/harness/userActions';
+import {
+  confirmDeletion,
+  pressControl,
+  scanPage,
+  typeText,
+} from '../../../../test/harness/userActions';
 
 /** Stores an older "Cat story" and a newer "Moon poem", runs `arrangeDevice`, and launches the app. */
 async function renderList(arrangeDevice = async (_device, _olderPassage) => {}) {
@@ -55,7 +60,7 @@ test('offers the newest text on the resume card', async () => {
 test('resumes an older text that was read more recently', async () => {
   await renderList((device, passage) => addSession(device, passage));
 
-  await press('Read');
+  await pressControl('Read');
 
   expect(screen.getByRole('button', { name: 'mat' })).toBeOnTheScreen();
 });
@@ -63,9 +68,9 @@ test('resumes an older text that was read more recently', async () => {
 test('renames a text', async () => {
   await renderList();
 
-  await press('Rename Cat story');
+  await pressControl('Rename Cat story');
   await typeText('Title', '  Homework  ');
-  await press('Save');
+  await pressControl('Save');
 
   expect(queryRow(/^Homework, English/)).toBeOnTheScreen();
   expect(queryRow(/^Cat story,/)).toBeNull();
@@ -74,9 +79,9 @@ test('renames a text', async () => {
 test('refuses a blank title', async () => {
   await renderList();
 
-  await press('Rename Cat story');
+  await pressControl('Rename Cat story');
   await typeText('Title', '   ');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Type a title.')).toBeOnTheScreen();
   expect(queryRow(/^Cat story,/)).toBeOnTheScreen();
@@ -86,9 +91,9 @@ test('keeps the typed title when storage is full', async () => {
   const device = await renderList();
   setStorageFull(device, true);
 
-  await press('Rename Cat story');
+  await pressControl('Rename Cat story');
   await typeText('Title', 'Homework');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(/The title was not saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Homework');
@@ -108,8 +113,8 @@ test('offers Delete to screen readers without a swipe', async () => {
 test('keeps a text when its deletion is cancelled', async () => {
   const device = await renderList();
 
-  await press('Delete Cat story');
-  await press('Cancel');
+  await pressControl('Delete Cat story');
+  await pressControl('Cancel');
 
   expect(countRows(device, 'passages')).toBe(2);
 });
@@ -120,7 +125,7 @@ test('deletes a text with its recording and word results, and keeps its session'
   );
   const fileCount = device.fileStorage.listFiles().length;
 
-  await press('Delete Cat story');
+  await pressControl('Delete Cat story');
   await confirmDeletion();
 
   expect(queryRow(/^Cat story,/)).toBeNull();
@@ -131,9 +136,9 @@ test('deletes a text with its recording and word results, and keeps its session'
 test('deletes a photographed text with its image and boxes', async () => {
   const device = await renderApp();
   await scanPage();
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Delete Text 13 Jan 2027');
+  await pressControl('Delete Text 13 Jan 2027');
   await confirmDeletion();
 
   expect(screen.getByText('Scan or paste your first text')).toBeOnTheScreen();
@@ -145,7 +150,7 @@ test('says so when a deletion fails', async () => {
   const device = await renderList();
   setStorageFull(device, true);
 
-  await press('Delete Cat story');
+  await pressControl('Delete Cat story');
   await confirmDeletion();
 
   expect(screen.getByText(/Deleting did not finish/)).toBeOnTheScreen();

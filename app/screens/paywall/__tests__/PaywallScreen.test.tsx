@@ -7,7 +7,7 @@ import { grantPremium } from '../../../../test/harness/deviceState';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
 import { addPassage, addSession, addSessions } from '../../../../test/harness/seedData';
-import { openTab, press, pressTwice } from '../../../../test/harness/userActions';
+import { openTab, pressControl, pressButtonTwice } from '../../../../test/harness/userActions';
 import { unavailableBilling } from '../../../services/billing/unavailableBilling';
 
 const SLOW_REQUEST_MS = 3_000;
@@ -20,7 +20,7 @@ async function openPaywall(mode = 'succeed', serviceOverrides = {}) {
   await renderApp(device);
   if (mode !== 'succeed') device.billing.mode = mode;
   await openTab('Settings');
-  await press(/^Readlark Premium/);
+  await pressControl(/^Readlark Premium/);
   return device;
 }
 
@@ -35,8 +35,8 @@ test('lists both products, with the yearly one selected', async () => {
 test('buys the selected product and closes', async () => {
   const { billing } = await openPaywall();
 
-  await press(/^Monthly/, 'radio');
-  await press('Buy');
+  await pressControl(/^Monthly/, 'radio');
+  await pressControl('Buy');
 
   expect(billing.purchasedProductIds).toEqual(['premium.monthly']);
   expect(screen.getByText(PREMIUM_MESSAGE)).toBeOnTheScreen();
@@ -54,7 +54,7 @@ test('shows "Connect to buy" offline, and the products after Retry', async () =>
   expect(screen.getByText('Connect to buy')).toBeOnTheScreen();
 
   billing.mode = 'succeed';
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.queryByText('Connect to buy')).toBeNull();
   expect(screen.getByRole('button', { name: 'Buy' })).toBeEnabled();
@@ -76,7 +76,7 @@ test.each([
   const { billing } = await openPaywall();
   billing.mode = mode;
 
-  await press(name);
+  await pressControl(name);
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name })).toBeEnabled();
@@ -85,7 +85,7 @@ test.each([
 test('restores an earlier purchase and closes', async () => {
   grantPremium(await openPaywall());
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(screen.getByText(PREMIUM_MESSAGE)).toBeOnTheScreen();
 });
@@ -93,7 +93,7 @@ test('restores an earlier purchase and closes', async () => {
 test('buys once on a double tap', async () => {
   const { billing } = await openPaywall();
 
-  await pressTwice('Buy');
+  await pressButtonTwice('Buy');
 
   expect(billing.purchasedProductIds).toEqual(['premium.yearly']);
 });
@@ -102,11 +102,11 @@ test('returns to the passage after a purchase at the weekly limit', async () => 
   const device = await createTestDevice();
   await addSessions(device, await addPassage(device), 5);
   await renderApp(device);
-  await press(/^Cat story/);
-  await press('Read');
+  await pressControl(/^Cat story/);
+  await pressControl('Read');
 
-  await press('Buy');
-  await press('Read');
+  await pressControl('Buy');
+  await pressControl('Read');
 
   expect(screen.getByText('Listening · 0 of 10 words')).toBeOnTheScreen();
 });
@@ -115,7 +115,7 @@ describe('a slow purchase', () => {
   async function startSlowPurchase() {
     const device = await openPaywall();
     device.billing.mode = 'slow';
-    await press('Buy');
+    await pressControl('Buy');
     return device;
   }
 
@@ -128,22 +128,22 @@ describe('a slow purchase', () => {
 
   test('unlocks Premium after the learner has left, without closing their screen', async () => {
     await startSlowPurchase();
-    await press('Close');
-    await press('About Readlark');
+    await pressControl('Close');
+    await pressControl('About Readlark');
 
     await advanceTime(SLOW_PURCHASE_MS);
 
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText(PREMIUM_MESSAGE)).toBeOnTheScreen();
   });
 
   test('is not repeated by Buy on a reopened Paywall', async () => {
     const { billing } = await startSlowPurchase();
-    await press('Close');
+    await pressControl('Close');
     billing.mode = 'succeed';
-    await press(/^Readlark Premium/);
+    await pressControl(/^Readlark Premium/);
 
-    await press('Buy');
+    await pressControl('Buy');
     await advanceTime(SLOW_PURCHASE_MS);
 
     expect(billing.purchasedProductIds).toEqual(['premium.yearly']);

@@ -10,11 +10,11 @@ import {
 } from '../../../../test/harness/practiceHelpers';
 import { advanceTime } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
-import { longPress, press, sayWords } from '../../../../test/harness/userActions';
+import { longPressButton, pressControl, sayWords } from '../../../../test/harness/userActions';
 
 async function playUntil(charIndex, passage = {}) {
   const device = await openPassage(passage);
-  await press('Play');
+  await pressControl('Play');
   await emitBoundary(device, charIndex);
   return device;
 }
@@ -35,7 +35,7 @@ test.each([
 ])('speaks the marks that open the first sentence: %s %s', async (language, text) => {
   const device = await openPassage({ language, text });
 
-  await press('Play');
+  await pressControl('Play');
 
   expect(getSpokenTexts(device)).toEqual([text]);
 });
@@ -43,8 +43,8 @@ test.each([
 test('resumes at the paused word', async () => {
   const device = await playUntil(8);
 
-  await press('Pause');
-  await press('Play');
+  await pressControl('Pause');
+  await pressControl('Play');
   await emitBoundary(device, 4);
 
   expect(getSpokenTexts(device).at(-1)).toBe('sat on the mat.');
@@ -54,7 +54,7 @@ test('resumes at the paused word', async () => {
 test('highlights a sentence at a time when the voice reports no boundaries', async () => {
   const device = await openPassage();
 
-  await press('Play');
+  await pressControl('Play');
   const firstHighlight = getMarkedWords('being spoken');
   await finishUtterance(device);
 
@@ -83,15 +83,15 @@ test('highlights a whole Chinese word', async () => {
 test('continues from the current word at a new rate', async () => {
   const device = await playUntil(8);
 
-  await press('Speech rate 1.0×');
+  await pressControl('Speech rate 1.0×');
 
   expect(device.synthesizer.activeUtterance).toMatchObject({ text: 'sat on the mat.', rate: 1.2 });
 });
 
 test.each([
-  ['the learner leaves', () => press('Back')],
+  ['the learner leaves', () => pressControl('Back')],
   ['the app goes to the background', reopenApp],
-  ['a reading starts', () => press('Read')],
+  ['a reading starts', () => pressControl('Read')],
 ])('silences the voice when %s', async (_event, triggerEvent) => {
   const device = await playUntil(4);
 
@@ -108,9 +108,9 @@ test.each([
   const getCallCounts = () =>
     [activateKeepAwakeAsync, deactivateKeepAwake].map(({ mock }) => mock.calls.length);
 
-  await press(startLabel);
+  await pressControl(startLabel);
   expect(getCallCounts()).toEqual([1, 0]);
-  await press(endLabel);
+  await pressControl(endLabel);
 
   expect(getCallCounts()).toEqual([1, 1]);
 });
@@ -140,7 +140,7 @@ test('says so when the voice fails', async () => {
 test('plays only the word on a long press, without the Word Sheet', async () => {
   const device = await openPassage();
 
-  await longPress('mat');
+  await longPressButton('mat');
 
   expect(getSpokenTexts(device)).toEqual(['mat']);
   expect(screen.queryByRole('heading', { name: 'mat' })).toBeNull();
@@ -149,8 +149,8 @@ test('plays only the word on a long press, without the Word Sheet', async () => 
 test('plays the word when the Word Sheet opens, and slowly on request', async () => {
   const device = await openPassage();
 
-  await press('dog');
-  await press('Play slowly');
+  await pressControl('dog');
+  await pressControl('Play slowly');
 
   expect(device.synthesizer.utterances).toMatchObject([
     { text: 'dog', rate: 1 },
@@ -161,7 +161,7 @@ test('plays the word when the Word Sheet opens, and slowly on request', async ()
 test('names the headword of an inflected word', async () => {
   await openPassage();
 
-  await press('ran');
+  await pressControl('ran');
 
   expect(await screen.findByText('A form of run')).toBeOnTheScreen();
 });
@@ -169,7 +169,7 @@ test('names the headword of an inflected word', async () => {
 test('still plays a word that is not in the dictionary', async () => {
   const device = await openPassage({ text: 'The zorblax slept.' });
 
-  await press('zorblax');
+  await pressControl('zorblax');
 
   expect(await screen.findByText('Not in offline dictionary')).toBeOnTheScreen();
   expect(getSpokenTexts(device)).toEqual(['zorblax']);
@@ -178,10 +178,10 @@ test('still plays a word that is not in the dictionary', async () => {
 test('offers Retry when the dictionary is unreadable', async () => {
   const device = await openPassage();
   jest.spyOn(device.dictionary, 'lookUpWord').mockRejectedValueOnce(new Error('Unreadable.'));
-  await press('cat');
+  await pressControl('cat');
   expect(await screen.findByText('The dictionary did not open.')).toBeOnTheScreen();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('noun')).toBeOnTheScreen();
 });
@@ -189,7 +189,7 @@ test('offers Retry when the dictionary is unreadable', async () => {
 test("looks up and speaks a word in the passage's language, not that of Settings", async () => {
   const device = await openPassage({ language: 'fr', text: 'Le pain est chaud.' });
 
-  await press('pain');
+  await pressControl('pain');
 
   expect(await screen.findByText(/bread/)).toBeOnTheScreen();
   expect(device.synthesizer.activeUtterance.language).toBe('fr');
@@ -198,8 +198,8 @@ test("looks up and speaks a word in the passage's language, not that of Settings
 test('plays from the word in the Word Sheet', async () => {
   const device = await openPassage();
 
-  await press('dog');
-  await press('Play from here');
+  await pressControl('dog');
+  await pressControl('Play from here');
 
   expect(device.synthesizer.activeUtterance.text).toBe('dog ran home.');
   expect(screen.queryByRole('heading', { name: 'dog' })).toBeNull();
@@ -207,12 +207,12 @@ test('plays from the word in the Word Sheet', async () => {
 
 test('keeps listening while the Word Sheet is open', async () => {
   const device = await openPassage();
-  await press('Read');
+  await pressControl('Read');
 
-  await press('dog');
+  await pressControl('dog');
   expect(screen.queryByRole('button', { name: 'Play from here' })).toBeNull();
   await finishUtterance(device);
-  await press('Close word');
+  await pressControl('Close word');
   await advanceTime(1_000);
   await sayWords(device, 'the cat');
 
@@ -221,21 +221,21 @@ test('keeps listening while the Word Sheet is open', async () => {
 
 test('offers the next word only after 5 seconds without progress', async () => {
   const device = await openPassage();
-  await press('Read');
+  await pressControl('Read');
   await advanceTime(4_000);
   await sayWords(device, 'the cat');
 
   await advanceTime(4_900);
   expect(screen.queryByRole('button', { name: 'Hear the next word' })).toBeNull();
   await advanceTime(100);
-  await press('Hear the next word');
+  await pressControl('Hear the next word');
 
   expect(getSpokenTexts(device)).toEqual(['sat']);
 });
 
 test('keeps listening after the recording reaches its limit', async () => {
   const device = await openPassage();
-  await press('Read');
+  await pressControl('Read');
 
   await advanceTime(0, () => device.recognizer.emitEvent({ type: 'recordingLimitReached' }));
   await sayWords(device, 'the cat');

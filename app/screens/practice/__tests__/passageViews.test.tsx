@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -9,11 +9,11 @@ import {
   openPassage,
   openPhotoPassage,
 } from '../../../../test/harness/practiceHelpers';
-import { advanceTime, relaunchAfterCrash, renderApp } from '../../../../test/harness/renderApp';
+import { relaunchAfterCrash, renderApp } from '../../../../test/harness/renderApp';
 import {
   chooseSource,
-  longPress,
-  press,
+  longPressButton,
+  pressControl,
   readAloud,
   sayWords,
 } from '../../../../test/harness/userActions';
@@ -34,14 +34,14 @@ function getTextStyle(text) {
 }
 
 function toggleSwitch(label) {
-  return press(label, 'switch');
+  return pressControl(label, 'switch');
 }
 
 describe('Photo Overlay', () => {
   test('marks the spoken word on the image', async () => {
     const device = await openPhotoPassage([FIRST_PAGE]);
 
-    await press('A dog ran home.');
+    await pressControl('A dog ran home.');
     await emitBoundary(device, 2);
 
     expect(getMarkedWords('being spoken')).toBe('dog');
@@ -49,9 +49,9 @@ describe('Photo Overlay', () => {
 
   test('keeps the target when another sentence is tapped during a reading', async () => {
     const device = await openPhotoPassage([FIRST_PAGE]);
-    await press('Read');
+    await pressControl('Read');
 
-    await press('A dog ran home.');
+    await pressControl('A dog ran home.');
     await sayWords(device, 'the cat');
 
     expect(getSpokenTexts(device)).toEqual([]);
@@ -60,10 +60,10 @@ describe('Photo Overlay', () => {
 
   test('follows Next sentence to the next page, and offers none after the last', async () => {
     const device = await openPhotoPassage([FIRST_PAGE, SECOND_PAGE]);
-    await press('A dog ran home.');
+    await pressControl('A dog ran home.');
     await readAloud(device, 'a dog');
 
-    await press('Next sentence');
+    await pressControl('Next sentence');
     expect(screen.getByText(/Page 2 of 2\s+Sentence 3 of 3/)).toBeOnTheScreen();
     await readAloud(device, 'birds sang all');
 
@@ -73,8 +73,8 @@ describe('Photo Overlay', () => {
 
   test('stays on the page when its last word turns green', async () => {
     const device = await openPhotoPassage([FIRST_PAGE, SECOND_PAGE]);
-    await press('A dog ran home.');
-    await press('Read');
+    await pressControl('A dog ran home.');
+    await pressControl('Read');
 
     await sayWords(device, 'a dog ran home');
 
@@ -83,7 +83,7 @@ describe('Photo Overlay', () => {
 
   test('follows the reader when a sentence continues on the next page', async () => {
     const device = await openPhotoPassage(['The little fox ran', 'all the way home.']);
-    await press('Read');
+    await pressControl('Read');
 
     await sayWords(device, 'the little fox ran all the way home');
 
@@ -93,8 +93,8 @@ describe('Photo Overlay', () => {
   test('targets the first sentence of a chosen page', async () => {
     const device = await openPhotoPassage([FIRST_PAGE, SECOND_PAGE]);
 
-    await press('Next page');
-    await press('Play');
+    await pressControl('Next page');
+    await pressControl('Play');
 
     expect(getSpokenTexts(device)).toEqual([SECOND_PAGE]);
     expect(screen.queryByRole('button', { name: 'A dog ran home.' })).toBeNull();
@@ -103,7 +103,7 @@ describe('Photo Overlay', () => {
   test('opens the Word Sheet on a long press', async () => {
     await openPhotoPassage([FIRST_PAGE]);
 
-    await longPress('cat');
+    await longPressButton('cat');
 
     expect(screen.getByRole('heading', { name: 'cat' })).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('Photo Overlay', () => {
   test('reads the whole passage in the text view', async () => {
     const device = await openPhotoPassage([FIRST_PAGE]);
 
-    await press('Show the text');
+    await pressControl('Show the text');
     await readAloud(device, 'the cat sat down');
 
     expect(getAccuracyHeading('50.0%')).toBeOnTheScreen();
@@ -120,20 +120,20 @@ describe('Photo Overlay', () => {
   test('opens a PDF in the text view, which can switch to the page', async () => {
     await renderApp();
     await chooseSource('PDF');
-    await press('Save');
-    await press(/^Text 13 Jan 2027,/);
+    await pressControl('Save');
+    await pressControl(/^Text 13 Jan 2027,/);
 
-    await press('Show the picture');
+    await pressControl('Show the picture');
 
     expect(screen.getByLabelText('Your page')).toBeOnTheScreen();
   });
 
   test('falls back to the text view with a notice when the image is missing', async () => {
     const device = await openPhotoPassage([FIRST_PAGE]);
-    await press('Back');
+    await pressControl('Back');
     device.fileStorage.urisByPath.clear();
 
-    await press(/^Text 13 Jan 2027,/);
+    await pressControl(/^Text 13 Jan 2027,/);
 
     expect(screen.getByText(/The picture of this page is missing/)).toBeOnTheScreen();
     expect(screen.getByText('cat')).toBeOnTheScreen();
@@ -145,12 +145,12 @@ describe('reading aids', () => {
   test('remembers the text size and the spacing after a restart', async () => {
     const device = await openPassage();
     const defaultStyle = getTextStyle('cat');
-    await press('Reading aids');
-    await press('Huge', 'radio');
+    await pressControl('Reading aids');
+    await pressControl('Huge', 'radio');
     await toggleSwitch('Wider spacing');
 
     await relaunchAfterCrash(device);
-    await press(/^Cat story,/);
+    await pressControl(/^Cat story,/);
 
     expect(getTextStyle('cat').fontSize).toBeGreaterThan(defaultStyle.fontSize);
     expect(getTextStyle('cat').letterSpacing).toBeGreaterThan(defaultStyle.letterSpacing);
@@ -159,11 +159,11 @@ describe('reading aids', () => {
   test('dims only the other sentences with sentence focus', async () => {
     await openPassage();
     const defaultColor = getTextStyle('cat').color;
-    await press('Reading aids');
+    await pressControl('Reading aids');
     await toggleSwitch('Sentence focus');
-    await press('Close reading aids');
+    await pressControl('Close reading aids');
 
-    await press('Read');
+    await pressControl('Read');
 
     expect(getTextStyle('cat').color).toBe(defaultColor);
     expect(getTextStyle('dog').color).not.toBe(defaultColor);
@@ -176,7 +176,7 @@ describe('reading aids', () => {
     await openPassage({ language, text });
     expect(await screen.findByText(annotation)).toBeOnTheScreen();
 
-    await press('Reading aids');
+    await pressControl('Reading aids');
     await toggleSwitch(label);
 
     expect(screen.queryByText(annotation)).toBeNull();
@@ -202,7 +202,7 @@ describe.each([
 
   test('a newly green word re-renders one sentence', async () => {
     const device = await openPractice();
-    await press('Read');
+    await pressControl('Read');
     await sayWords(device, firstTranscript);
 
     expect(await listRenderedSentences(() => sayWords(device, secondTranscript))).toEqual([0]);
@@ -210,7 +210,7 @@ describe.each([
 
   test('a newly amber word re-renders one sentence', async () => {
     const device = await openPractice();
-    await press('Play');
+    await pressControl('Play');
     await emitBoundary(device, 0);
 
     expect(await listRenderedSentences(() => emitBoundary(device, 4))).toEqual([0]);

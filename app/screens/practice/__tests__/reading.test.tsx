@@ -6,7 +6,12 @@ import { grantPremium, setStorageFull } from '../../../../test/harness/deviceSta
 import { getAccuracyHeading, openPassage } from '../../../../test/harness/practiceHelpers';
 import { advanceTime, relaunchAfterCrash } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
-import { press, pressTwice, readAloud, sayWords } from '../../../../test/harness/userActions';
+import {
+  pressControl,
+  pressButtonTwice,
+  readAloud,
+  sayWords,
+} from '../../../../test/harness/userActions';
 
 const UNAVAILABLE_MESSAGE = "Speech recognition for this language isn't available on this device";
 
@@ -16,7 +21,7 @@ function openWithRecognizer(properties) {
 
 async function readThreeWords(arrangeDevice) {
   const device = await openPassage({}, arrangeDevice);
-  await press('Read');
+  await pressControl('Read');
   await sayWords(device, 'the cat sat');
   return device;
 }
@@ -24,7 +29,7 @@ async function readThreeWords(arrangeDevice) {
 async function stopWithFullStorage(arrangeDevice) {
   const device = await readThreeWords(arrangeDevice);
   setStorageFull(device, true);
-  await press('Stop');
+  await pressControl('Stop');
   return device;
 }
 
@@ -35,7 +40,7 @@ function getReadButton() {
 test('asks for the microphone at the first Read, and then listens', async () => {
   const device = await openWithRecognizer({ permission: 'undetermined' });
 
-  await press('Read');
+  await pressControl('Read');
 
   expect(device.recognizer.activeOptions).toMatchObject({ locale: 'en-GB', shouldRecord: false });
 });
@@ -46,7 +51,7 @@ test.each([
 ])('explains a refusal that leaves the permission %s', async (permissionAnswer, message) => {
   const device = await openWithRecognizer({ permission: 'undetermined', permissionAnswer });
 
-  await press('Read');
+  await pressControl('Read');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(device.recognizer.activeOptions).toBeNull();
@@ -56,7 +61,7 @@ test('disables Read until the permission is granted in Settings', async () => {
   const device = await openWithRecognizer({ permission: 'denied' });
   expect(getReadButton()).toBeDisabled();
 
-  await press('Open Settings');
+  await pressControl('Open Settings');
   device.recognizer.permission = 'granted';
   await reopenApp();
 
@@ -76,8 +81,8 @@ test('disables Read without an on-device recogniser, and says why', async () => 
 test('still says why Read is disabled while the voice is paused', async () => {
   await openWithRecognizer({ state: 'unavailable' });
 
-  await press('Play');
-  await press('Pause');
+  await pressControl('Play');
+  await pressControl('Pause');
 
   expect(screen.getByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen();
 });
@@ -85,7 +90,7 @@ test('still says why Read is disabled while the voice is paused', async () => {
 test('enables Read after the language is downloaded', async () => {
   await openWithRecognizer({ state: 'downloadable' });
 
-  await press('Download English');
+  await pressControl('Download English');
 
   expect(getReadButton()).toBeEnabled();
 });
@@ -96,7 +101,7 @@ test.each([
   ['interrupted', /No session was used/],
 ])('explains a reading that ends as %s before any word', async (reason, message) => {
   const device = await openPassage();
-  await press('Read');
+  await pressControl('Read');
 
   await advanceTime(0, () => device.recognizer.endRecognition(reason));
 
@@ -111,7 +116,7 @@ test.each([
   const device = await openPassage();
 
   await readAloud(device, 'the cat sat', durationSec);
-  await press('Practise again');
+  await pressControl('Practise again');
 
   expect(screen.getByText(new RegExp(`${expectedCount} of 5 left`))).toBeOnTheScreen();
 });
@@ -130,7 +135,7 @@ test('starts one reading when Read is tapped twice', async () => {
   const device = await openPassage();
   const startRecognition = jest.spyOn(device.recognizer, 'startRecognition');
 
-  await pressTwice('Read');
+  await pressButtonTwice('Read');
 
   expect(startRecognition).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('button', { name: 'Stop' })).toBeEnabled();
@@ -139,7 +144,7 @@ test('starts one reading when Read is tapped twice', async () => {
 test('stores one session when Stop is tapped twice', async () => {
   const device = await readThreeWords();
 
-  await pressTwice('Stop');
+  await pressButtonTwice('Stop');
 
   expect([countRows(device, 'sessions'), countRows(device, 'activeSessions')]).toEqual([1, 0]);
 });
@@ -147,7 +152,7 @@ test('stores one session when Stop is tapped twice', async () => {
 test('stores the session and closes the microphone when the learner leaves', async () => {
   const device = await readThreeWords();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByRole('button', { name: /last score 30%$/ })).toBeOnTheScreen();
   expect(device.recognizer.activeOptions).toBeNull();
@@ -157,9 +162,9 @@ test('never opens the microphone if the learner leaves during the permission pro
   let answerPrompt;
   const requestPermission = () => new Promise((resolve) => (answerPrompt = resolve));
   const device = await openWithRecognizer({ requestPermission });
-  await press('Read');
+  await pressControl('Read');
 
-  await press('Back');
+  await pressControl('Back');
   await advanceTime(0, () => answerPrompt('granted'));
 
   expect(device.recognizer.activeOptions).toBeNull();
@@ -179,11 +184,11 @@ test.each([
 
 test('keeps the score and the recording when storage is full, until Try again works', async () => {
   const device = await stopWithFullStorage(grantPremium);
-  await press('Try again');
+  await pressControl('Try again');
   expect(screen.getByRole('heading', { name: 'Your score is not saved yet' })).toBeOnTheScreen();
   setStorageFull(device, false);
 
-  await pressTwice('Try again');
+  await pressButtonTwice('Try again');
 
   expect(getAccuracyHeading('30.0%')).toBeOnTheScreen();
   expect([countRows(device, 'sessions'), device.fileStorage.listFiles().length]).toEqual([1, 1]);
@@ -192,9 +197,9 @@ test('keeps the score and the recording when storage is full, until Try again wo
 test('saves the score without a recording that does not fit', async () => {
   const device = await readThreeWords(grantPremium);
   device.fileStorage.isFull = true;
-  await press('Stop');
+  await pressControl('Stop');
 
-  await press('Save without the recording');
+  await pressControl('Save without the recording');
 
   expect(getAccuracyHeading('30.0%')).toBeOnTheScreen();
   expect(device.fileStorage.temporaryUris.size).toBe(0);
@@ -204,7 +209,7 @@ test('keeps no recording and no session after "Leave without the score"', async 
   const device = await stopWithFullStorage(grantPremium);
   setStorageFull(device, false);
 
-  await press('Leave without the score');
+  await pressControl('Leave without the score');
 
   expect(device.fileStorage.temporaryUris.size).toBe(0);
   expect(countRows(await relaunchAfterCrash(device), 'sessions')).toBe(0);
@@ -214,7 +219,7 @@ test('recovers at launch a session that could not be stored when the learner lef
   const device = await readThreeWords(grantPremium);
   setStorageFull(device, true);
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(device.fileStorage.temporaryUris.size).toBe(0);
   expect(countRows(await relaunchAfterCrash(device), 'sessions')).toBe(1);
@@ -233,7 +238,7 @@ test('completes a session from its last checkpoint, once, after the app dies', a
 
 test('discards a session without a correct word after the app dies', async () => {
   const device = await openPassage();
-  await press('Read');
+  await pressControl('Read');
   await sayWords(device, 'hello');
   await advanceTime(12_000);
 

@@ -10,7 +10,7 @@ import { getAccuracyHeading } from '../../../../test/harness/practiceHelpers';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
 import { addPassage, addSession } from '../../../../test/harness/seedData';
-import { openTab, press, sayWords } from '../../../../test/harness/userActions';
+import { openTab, pressControl, sayWords } from '../../../../test/harness/userActions';
 
 const HISTORY_ROW = { name: /^Cat story, / };
 
@@ -51,7 +51,7 @@ function countSolidLines() {
 test('leads from its empty state to the Library', async () => {
   await openProgress([]);
 
-  await press('Choose a passage');
+  await pressControl('Choose a passage');
 
   expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test('ends the streak on returning after a day without a session', async () => {
 test('shows the session count of a heatmap day on tap', async () => {
   await openProgress(createSessions(1, 1, 0));
 
-  await press('Tue 12 Jan: 2 sessions');
+  await pressControl('Tue 12 Jan: 2 sessions');
 
   expect(screen.getByText('Tue 12 Jan: 2 sessions')).toBeOnTheScreen();
 });
@@ -99,7 +99,7 @@ describe('the accuracy chart', () => {
   test('shows the value of a point on tap', async () => {
     await openProgress([{ ageDays: 1, missedTokenIndexes: [1, 2] }, {}]);
 
-    await press('Tue 12 Jan: 80.0%');
+    await pressControl('Tue 12 Jan: 80.0%');
 
     expect(screen.getByText('Tue 12 Jan: 80.0%')).toBeOnTheScreen();
   });
@@ -107,7 +107,7 @@ describe('the accuracy chart', () => {
   test('averages every session by week, locked ones included', async () => {
     await openProgress([{ ageDays: 14 }, { ageDays: 2, missedTokenIndexes: [1, 2] }, {}, {}, {}]);
 
-    await press('Weeks', 'radio');
+    await pressControl('Weeks', 'radio');
 
     expect(getChart()).toHaveAccessibleName(
       'Accuracy chart. Week of 28 Dec: 100.0%. Week of 11 Jan: 95.0%',
@@ -144,7 +144,7 @@ describe('History', () => {
   test('opens the result of a row', async () => {
     await openProgress([{ ageDays: 1, missedTokenIndexes: [1, 2] }, {}]);
 
-    await press(/^Cat story, Yesterday/);
+    await pressControl(/^Cat story, Yesterday/);
 
     expect(getAccuracyHeading('80.0%')).toBeOnTheScreen();
   });
@@ -198,10 +198,10 @@ describe('Words to practise', () => {
   test('drops a word that is said correctly in its drill', async () => {
     const device = await openProgress(SESSIONS, { isPremium: true });
 
-    await press('Practise these');
-    await press('Say it');
+    await pressControl('Practise these');
+    await pressControl('Say it');
     await sayWords(device, 'sat');
-    await press('Back');
+    await pressControl('Back');
 
     expect(await listWordLabels()).toEqual(['mat, missed 1 time']);
   });

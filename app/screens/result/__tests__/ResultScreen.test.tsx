@@ -8,7 +8,12 @@ import { getAccuracyHeading } from '../../../../test/harness/practiceHelpers';
 import { advanceTime, renderApp } from '../../../../test/harness/renderApp';
 import { reopenApp } from '../../../../test/harness/reopenApp';
 import { addPassage, addSession } from '../../../../test/harness/seedData';
-import { confirmDeletion, openTab, press, readAloud } from '../../../../test/harness/userActions';
+import {
+  confirmDeletion,
+  openTab,
+  pressControl,
+  readAloud,
+} from '../../../../test/harness/userActions';
 
 /** Misses "mat", and does not reach the second sentence. */
 const PARTIAL_READING = 'the cat sat on the';
@@ -23,14 +28,14 @@ async function launchApp({ isPremium = false, sessions = [] } = {}) {
 
 async function finishReading(options, transcript = PARTIAL_READING) {
   const device = await launchApp(options);
-  await press(/^Cat story/);
+  await pressControl(/^Cat story/);
   await readAloud(device, transcript);
   return device;
 }
 
 async function openHistoryRow(rowName = /^Cat story/) {
   await openTab('Progress');
-  await press(rowName);
+  await pressControl(rowName);
 }
 
 test('shows a free user the figures and missed words, but no report', async () => {
@@ -72,7 +77,7 @@ test.each([
 test('opens the Word Sheet for a missed word, and says the word', async () => {
   const device = await finishReading();
 
-  await press('mat');
+  await pressControl('mat');
 
   expect(await screen.findByText('/mæt/')).toBeOnTheScreen();
   expect(device.synthesizer.activeUtterance).toMatchObject({ text: 'mat', language: 'en' });
@@ -82,7 +87,7 @@ test('shares the figures as text only', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await finishReading({ isPremium: true });
 
-  await press(/^Share with a teacher/);
+  await pressControl(/^Share with a teacher/);
 
   const lines = [
     'Readlark: Cat story',
@@ -98,7 +103,7 @@ describe('Continue from here', () => {
   test('stores a new counted session over the remaining tokens', async () => {
     const device = await finishReading();
 
-    await press(/^Continue from here/);
+    await pressControl(/^Continue from here/);
     await readAloud(device, 'the dog ran');
 
     const query = 'SELECT tokenStart, tokenEnd, accuracy, allowanceWeek FROM sessions';
@@ -111,7 +116,7 @@ describe('Continue from here', () => {
   test('is not compared with a reading of the whole passage', async () => {
     const device = await finishReading({ isPremium: true });
 
-    await press(/^Continue from here/);
+    await pressControl(/^Continue from here/);
     await readAloud(device, 'the dog ran');
 
     expect(screen.getByText('Most words right!')).toBeOnTheScreen();
@@ -123,7 +128,7 @@ describe('Practise again', () => {
   test('is free on a fresh result', async () => {
     await finishReading();
 
-    await press('Practise again');
+    await pressControl('Practise again');
 
     expect(await screen.findByText(/4 of 5 left this week/)).toBeOnTheScreen();
   });
@@ -134,7 +139,7 @@ describe('Practise again', () => {
       await launchApp({ sessions: [{ missedTokenIndexes: [6, 7, 8, 9] }] });
       await openHistoryRow();
 
-      await press(buttonName);
+      await pressControl(buttonName);
 
       expect(screen.getByRole('button', { name: 'Buy' })).toBeOnTheScreen();
     },
@@ -144,7 +149,7 @@ describe('Practise again', () => {
     await launchApp({ isPremium: true, sessions: [{}] });
     await openHistoryRow();
 
-    await press('Practise again');
+    await pressControl('Practise again');
 
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
@@ -154,9 +159,9 @@ describe('the recording', () => {
   test('plays and pauses', async () => {
     await finishReading({ isPremium: true });
 
-    await press('Play your recording');
+    await pressControl('Play your recording');
     await advanceTime(2000);
-    await press('Pause your recording');
+    await pressControl('Pause your recording');
     await advanceTime(2000);
 
     expect(screen.getByText('0:02 / 0:31')).toBeOnTheScreen();
@@ -172,10 +177,10 @@ describe('the recording', () => {
 
   test('pauses when a drill covers the result', async () => {
     await finishReading({ isPremium: true });
-    await press('Play your recording');
+    await pressControl('Play your recording');
 
-    await press('Practise these');
-    await press('Back');
+    await pressControl('Practise these');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: 'Play your recording' })).toBeOnTheScreen();
   });
@@ -195,7 +200,7 @@ describe('the recording', () => {
 
 test('keeps the score and missed words of a deleted passage', async () => {
   await launchApp({ isPremium: true, sessions: [{ missedTokenIndexes: [1] }] });
-  await press('Delete Cat story');
+  await pressControl('Delete Cat story');
   await confirmDeletion();
 
   await openHistoryRow();

@@ -8,7 +8,7 @@ import { countRows, selectRows } from '../../../../test/harness/databaseQueries'
 import { grantPremium } from '../../../../test/harness/deviceState';
 import { advanceTime, relaunchAfterCrash, renderApp } from '../../../../test/harness/renderApp';
 import { addPassage, addSession } from '../../../../test/harness/seedData';
-import { openTab, press, sayWords, scanPage } from '../../../../test/harness/userActions';
+import { openTab, pressControl, sayWords, scanPage } from '../../../../test/harness/userActions';
 import { DICTIONARY_CREDITS } from '../../../domain/dictionary/credits';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
@@ -40,15 +40,15 @@ test.each([
 test('offers the accent only for English', async () => {
   await openSettings();
 
-  await press(/^Practice language/);
-  await press('French', 'radio');
+  await pressControl(/^Practice language/);
+  await pressControl('French', 'radio');
 
   expect(screen.queryByText('English accent')).toBeNull();
 });
 
 test('remembers its settings after a restart', async () => {
   const device = await openSettings();
-  await press('US', 'radio');
+  await pressControl('US', 'radio');
   await changeControl('Speech rate', 'slidingComplete', 1.3);
 
   await relaunchAfterCrash(device);
@@ -74,10 +74,10 @@ test.each([
   await addPassage(device);
   await openSettings(device);
 
-  if (!isOn) await press('Haptics', 'switch');
+  if (!isOn) await pressControl('Haptics', 'switch');
   await openTab('My Texts');
-  await press(/^Cat story/);
-  await press('Read');
+  await pressControl(/^Cat story/);
+  await pressControl('Read');
   await sayWords(device, 'the');
 
   expect(selectionAsync).toHaveBeenCalledTimes(callCount);
@@ -87,7 +87,7 @@ test('applies a setting that cannot be stored, and says so', async () => {
   const { keyValueStorage } = await openSettings();
   jest.spyOn(keyValueStorage, 'setItem').mockRejectedValue(new Error('No space left on device.'));
 
-  await press('US', 'radio');
+  await pressControl('US', 'radio');
 
   expect(screen.getByRole('radio', { name: 'US' })).toBeChecked();
   expect(screen.getByText(/^That setting will not be remembered/)).toBeOnTheScreen();
@@ -101,7 +101,7 @@ test.each([
   const { billing } = await openSettings();
   Object.assign(billing, { mode, entitlement: { isPremium, expiresAt: null } });
 
-  await press('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ test("opens the platform's subscription settings", async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await openSettings();
 
-  await press('Manage Premium');
+  await pressControl('Manage Premium');
 
   expect(openUrl).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
 });
@@ -118,7 +118,7 @@ test("opens the platform's subscription settings", async () => {
 test('shows the version and the privacy statement in About', async () => {
   await openSettings();
 
-  await press('About Readlark');
+  await pressControl('About Readlark');
 
   expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
   expect(screen.getByText('No account, no tracking')).toBeOnTheScreen();
@@ -127,7 +127,7 @@ test('shows the version and the privacy statement in About', async () => {
 test('credits every dictionary source and the model-written passages', async () => {
   await openSettings();
 
-  await press('Credits and licences');
+  await pressControl('Credits and licences');
 
   for (const { name } of DICTIONARY_CREDITS) expect(screen.getByText(name)).toBeOnTheScreen();
   expect(screen.getByText('Original passages, written by a language model')).toBeOnTheScreen();
@@ -141,11 +141,11 @@ describe('Delete all data', () => {
     await addSession(device, passage, { missedTokenIndexes: [1], hasRecording: true });
     await renderApp(device);
     await scanPage();
-    await press('Save');
+    await pressControl('Save');
     device.fileStorage.addTemporaryFile('page.jpg');
     await openTab('Settings');
-    await press('US', 'radio');
-    await press('Delete all data');
+    await pressControl('US', 'radio');
+    await pressControl('Delete all data');
     return device;
   }
 
@@ -164,7 +164,7 @@ describe('Delete all data', () => {
   test('deletes nothing on Cancel', async () => {
     const device = await openDialogWithData();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(countRows(device, 'passages')).toBe(2);
     expect(device.fileStorage.listFiles()).toHaveLength(2);
@@ -173,7 +173,7 @@ describe('Delete all data', () => {
   test('leaves only the entitlement and the allowance record', async () => {
     const device = await openDialogWithData();
 
-    await press('Delete everything');
+    await pressControl('Delete everything');
 
     await expectOnlyEntitlementAndAllowance(device);
     expect(screen.getByRole('radio', { name: 'UK' })).toBeChecked();
@@ -183,7 +183,7 @@ describe('Delete all data', () => {
   test('leaves no deleted text in the database file', async () => {
     const device = await openDialogWithData();
 
-    await press('Delete everything');
+    await pressControl('Delete everything');
 
     expect(Buffer.from(device.connection.sqlite.export()).includes('sat on the mat')).toBe(false);
   });
@@ -196,7 +196,7 @@ describe('Delete all data', () => {
       countRows(device, 'passages') === 0 && statement.includes('json_each(images)')
         ? neverSettled
         : getAllAsync(statement, parameters);
-    await press('Delete everything');
+    await pressControl('Delete everything');
     expect(device.fileStorage.listFiles()).toHaveLength(2);
 
     const relaunchedDevice = await relaunchAfterCrash(device);
@@ -209,10 +209,10 @@ describe('Delete all data', () => {
     jest.spyOn(device.fileStorage, 'deleteFiles').mockImplementationOnce(() => {
       throw new Error('Input/output error.');
     });
-    await press('Delete everything');
+    await pressControl('Delete everything');
     expect(screen.getByText('Deleting did not finish. Please try again.')).toBeOnTheScreen();
 
-    await press('Delete everything');
+    await pressControl('Delete everything');
 
     await expectOnlyEntitlementAndAllowance(device);
   });

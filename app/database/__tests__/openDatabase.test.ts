@@ -4,13 +4,21 @@ import { NewerDatabaseError, openDatabase } from '../openDatabase';
 import { findPassage } from '../passageRepository';
 import { addPassage, addSession, countRows, openTestDatabase } from './storageHelpers';
 
-test('opening a database again keeps its rows and enforces foreign keys', async () => {
+test('opening a database again keeps its rows', async () => {
   const connection = await openSqlJsConnection();
   const passage = await addPassage(await openDatabase(connection));
 
   const database = await openDatabase(await openSqlJsConnection(connection.sqlite.export()));
 
   expect(await findPassage(database, passage.id)).toEqual(passage);
+});
+
+test('opening a database again enforces foreign keys', async () => {
+  const connection = await openSqlJsConnection();
+  await openDatabase(connection);
+
+  const database = await openDatabase(await openSqlJsConnection(connection.sqlite.export()));
+
   await expect(addSession(database, { passageId: 'missing' })).rejects.toThrow('FOREIGN KEY');
 });
 

@@ -52,6 +52,11 @@ test('a library item has its best whole reading as its score', async () => {
   await addSession(database);
 
   expect(await getLibraryScores(database)).toEqual({ item: 80 });
+});
+
+test('finds the passage of a library item', async () => {
+  await addPassage(database, { id: 'library', source: 'library', libraryItemId: 'item' });
+
   expect(await findLibraryPassageId(database, 'item')).toBe('library');
 });
 

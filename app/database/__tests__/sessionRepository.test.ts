@@ -55,10 +55,17 @@ test('totals every session of a day, including a short one', async () => {
   await addSession(database, { localDate: '2026-03-25', durationSec: 2, correctWords: 2 });
   await addSession(database, { localDate: '2026-03-24' });
 
-  expect(await listActiveDates(database)).toEqual(['2026-03-24', '2026-03-25']);
   expect(await listDailyTotals(database, '2026-03-25')).toEqual([
     { date: '2026-03-25', sessionCount: 2, correctWords: 3, totalWords: 4 },
   ]);
+});
+
+test('lists each active date once, in ascending order', async () => {
+  await addSession(database, { localDate: '2026-03-25' });
+  await addSession(database, { localDate: '2026-03-25', durationSec: 2 });
+  await addSession(database, { localDate: '2026-03-24' });
+
+  expect(await listActiveDates(database)).toEqual(['2026-03-24', '2026-03-25']);
 });
 
 test('a later checkpoint replaces the earlier one', async () => {

@@ -152,12 +152,19 @@ describe('blocks', () => {
     ]);
   });
 
-  test('counts pages without text in imageIndex, and gives each block its own id', () => {
+  test('counts pages without text in imageIndex', () => {
     const pages = ['', 'One.\n\n\nTwo.', '~ .', 'Three.'].map((text) => createOcrPage([text]));
 
     const blocks = layOutPages(pages, 'en');
 
     expect(blocks.map((block) => block.imageIndex)).toEqual([1, 1, 3]);
+  });
+
+  test('gives each block its own id', () => {
+    const pages = ['One.\n\n\nTwo.', 'Three.'].map((text) => createOcrPage([text]));
+
+    const blocks = layOutPages(pages, 'en');
+
     expect(new Set(blocks.map((block) => block.id)).size).toBe(3);
   });
 });

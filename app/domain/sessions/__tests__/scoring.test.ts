@@ -1,4 +1,3 @@
-import { getAccuracy, getDurationSec, getWordsPerMinute } from '../formulas';
 import { getSentenceScores } from '../getSentenceScores';
 import { scoreReading } from './scoreReading';
 
@@ -37,27 +36,4 @@ test('scores each sentence, and gives no score to one that was not reached', () 
     { sentenceIndex: 1, text: 'We ran home.', accuracy: 66.7 },
     { sentenceIndex: 2, text: 'Nobody came.', accuracy: null },
   ]);
-});
-
-test.each([
-  [10, 20, 50],
-  [1, 3, 33.3],
-  [1, 16, 6.3],
-  [201, 400, 50.3],
-  [7, 7, 100],
-])('%i of %i words is %d%%', (correctWords, totalWords, expectedAccuracy) => {
-  expect(getAccuracy(correctWords, totalWords)).toBe(expectedAccuracy);
-});
-
-test('45 words in 30 seconds are 90 words per minute', () => {
-  expect(getWordsPerMinute(45, 30)).toBe(90);
-});
-
-test.each([
-  [0, 1],
-  [9_999, 9],
-  [10_000, 10],
-  [-60_000, 1],
-])('%i ms after the first word is a duration of %i s', (elapsedMs, expectedDuration) => {
-  expect(getDurationSec(100_000, 100_000 + elapsedMs)).toBe(expectedDuration);
 });

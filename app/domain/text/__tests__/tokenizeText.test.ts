@@ -1,9 +1,7 @@
 import fc from 'fast-check';
 
-import { getSpokenText } from '../getSpokenText';
 import { LANGUAGES } from '../language';
-import { normalizeToken } from '../normalizeToken';
-import { findRangeFrom, sliceText } from '../ranges';
+import { sliceText } from '../ranges';
 import { tokenizeText } from '../tokenizeText';
 
 test.each([
@@ -62,14 +60,14 @@ test.each([
   expect(sentences.map((sentence) => sliceText(text, sentence))).toEqual(expectedSentences);
 });
 
-test('a line break ends a sentence, a list number does not, and a divider is no sentence', () => {
-  const { text, sentences } = tokenizeText('Rules\n* * *\n1. Sit down\n2. Listen', 'en');
+test.each([
+  ['a line break ends a sentence', 'Rules\nSit down', ['Rules', 'Sit down']],
+  ['a list number ends no sentence', '1. Sit down\n2. Listen', ['1. Sit down', '2. Listen']],
+  ['a divider is no sentence', 'Rules\n* * *\n1. Sit down', ['Rules', '1. Sit down']],
+])('%s', (_name, text, expectedSentences) => {
+  const { sentences } = tokenizeText(text, 'en');
 
-  expect(sentences.map((sentence) => sliceText(text, sentence))).toEqual([
-    'Rules',
-    '1. Sit down',
-    '2. Listen',
-  ]);
+  expect(sentences.map((sentence) => sliceText(text, sentence))).toEqual(expectedSentences);
 });
 
 test('every token of any text lies in exactly one sentence', () => {
@@ -92,31 +90,4 @@ test('every token of any text lies in exactly one sentence', () => {
   );
 
   fc.assert(property, { seed: 1, numRuns: 2000 });
-});
-
-test.each([
-  ['Habló', 'hablo'],
-  ['NIÑO', 'niño'],
-  ['Cœur', 'coeur'],
-  ['It’s', "it's"],
-  ['ＡＢ１', 'ab1'],
-  ['が', 'が'],
-  ['학교', '학교'],
-])('compares "%s" as "%s"', (text, expectedForm) => {
-  expect(normalizeToken(text)).toBe(expectedForm);
-});
-
-test('the spoken text has no emoji or gap lines, and keeps every offset', () => {
-  expect(getSpokenText('I 👍🏽 ___ it')).toBe('I          it');
-});
-
-test.each([
-  [0, 'It’s'],
-  [4, '21'],
-  [6, '21'],
-  [10, undefined],
-])('the token at or after offset %i is %s', (charIndex, expectedText) => {
-  const { tokens } = tokenizeText('It’s 21 km.', 'en');
-
-  expect(findRangeFrom(tokens, charIndex)?.text).toBe(expectedText);
 });

@@ -68,12 +68,19 @@ test('celebrates a correct word and closes the microphone', async () => {
   expect(device.recognizer.activeOptions).toBeNull();
 });
 
-test('silences the voice and records nothing while it listens', async () => {
+test('silences the voice while it listens', async () => {
   const device = await openDrill();
 
   await pressControl('Say it');
 
   expect(device.synthesizer.activeUtterance).toBeNull();
+});
+
+test('records nothing while it listens', async () => {
+  const device = await openDrill();
+
+  await pressControl('Say it');
+
   expect(device.recognizer.activeOptions).toMatchObject({ shouldRecord: false });
 });
 

@@ -40,10 +40,15 @@ test('a model that was removed after the query ends the recognition as unavailab
   expect(recognition.getEndReasons()).toEqual(['unavailable']);
 });
 
-test('Traditional Chinese does not stand in for Simplified, and UK English falls back to US', async () => {
+test('Traditional Chinese is no fallback for Simplified', async () => {
   nativeRecognizer.installedLocales = ['cmn-Hant-TW', 'en-US', 'ko-KR'];
 
   expect(await getAvailability('zh')).toMatchObject({ kind: 'unavailable' });
+});
+
+test('UK English falls back to US', async () => {
+  nativeRecognizer.installedLocales = ['cmn-Hant-TW', 'en-US', 'ko-KR'];
+
   expect(await getAvailability('en', 'uk')).toEqual({
     kind: 'available',
     locale: 'en-US',

@@ -12,7 +12,6 @@ export const BILLING_MODES = ['succeed', 'slow', 'unreachable', 'refuse'] as con
 export type BillingMode = (typeof BILLING_MODES)[number];
 
 const SLOW_DELAY_MS = 3_000;
-
 const PERIOD_DAYS = { monthly: 30, yearly: 365 };
 
 const PRODUCTS: readonly Product[] = [

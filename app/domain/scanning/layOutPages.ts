@@ -16,7 +16,7 @@ import type { OcrPage, TextBlock } from './types';
 /** A letter, a digit, a gap-fill line, or punctuation that can stand on a line of its own. */
 const CONTENT_PATTERN = /[\p{L}\p{N}_—«»。」』！？]/u;
 
-/** Removes the noise marks that a recogniser finds in pictures and shadows. */
+/** Removes the lines of noise that a recogniser finds in pictures and shadows. */
 function removeNoiseLines(page: OcrPage): OcrPage {
   return { ...page, lines: page.lines.filter((line) => CONTENT_PATTERN.test(line.text)) };
 }

@@ -5,7 +5,7 @@ import type { LefffForm } from './readLefff';
 /** Lefff's features of the forms for tu, the past historic, plural participles and the subjunctive. */
 const RARE_VERB_FEATURES_PATTERN = /^(?:PS2s|J12s|Kmp|S\w+)$/;
 
-/** Returns whether `key` ranks below a noun that it spells: "tu élèves", or reine as a form of roi. */
+/** Returns whether `key` ranks below a noun that it spells: "tu élèves", or reine under roi. */
 export function isRareFrenchForm(
   key: string,
   { headword, partOfSpeech }: DictionaryEntry,

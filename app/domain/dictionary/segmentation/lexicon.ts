@@ -82,12 +82,8 @@ export function findEntryIndexes(lexicon: Lexicon, spelling: string): number[] {
   }
   const entryIndexes: number[] = [];
   const entryEnd = lexicon.entryBoundaries[node + 1] ?? 0;
-  for (
-    let entryIndex = lexicon.entryBoundaries[node] ?? 0;
-    entryIndex < entryEnd;
-    entryIndex += 1
-  ) {
-    entryIndexes.push(entryIndex);
+  for (let index = lexicon.entryBoundaries[node] ?? 0; index < entryEnd; index += 1) {
+    entryIndexes.push(index);
   }
   return entryIndexes;
 }

@@ -47,8 +47,8 @@ export function reviseSegment(
   let { ignoredRanges } = segment;
   if (isIgnored) {
     const tokenStart = segment.alignment.transcript.rawTokenCount;
-    const tokenEnd = alignTranscript(segment.alignment, text, ignoredRanges).transcript
-      .rawTokenCount;
+    const extendedAlignment = alignTranscript(segment.alignment, text, ignoredRanges);
+    const tokenEnd = extendedAlignment.transcript.rawTokenCount;
     if (tokenEnd > tokenStart) ignoredRanges = [...ignoredRanges, { tokenStart, tokenEnd }];
   }
   const alignment = alignTranscript(segment.alignment, text, ignoredRanges);

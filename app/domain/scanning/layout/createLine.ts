@@ -4,9 +4,8 @@ import { isCharacterLanguage, type Language } from '../../text/language';
 import { getMedian, getQuantile } from '../../utils/getQuantile';
 import type { Line, Word } from './types';
 
-/** Words without ascenders are low and noise marks are tall, so neither extreme is the height. */
+/** Words without ascenders are low and noise is tall, so neither extreme is the height. */
 const HEIGHT_QUANTILE = 0.7;
-
 const CJK_START_PATTERN = new RegExp(`^${CJK_CHARACTER_CLASS}{3}`, 'u');
 const CJK_SPACE_PATTERN = new RegExp(
   ` (?=${CJK_CHARACTER_CLASS})|(?<=${CJK_CHARACTER_CLASS}) `,

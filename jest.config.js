@@ -28,6 +28,8 @@ function createPlatformProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which doubles the time on a two-core CI machine.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -11,17 +11,17 @@ import Animated, {
 
 import { CATEGORY_COLORS, DURATION_MS } from '../design-system';
 
-const PIECE_COUNT = 20;
+const PARTICLE_COUNT = 20;
 const COLORS = Object.values(CATEGORY_COLORS);
 
-function Piece({
+function Particle({
   index,
   progress,
 }: {
   index: number;
   progress: SharedValue<number>;
 }): ReactElement {
-  const angle = (index / PIECE_COUNT) * 2 * Math.PI;
+  const angle = (index / PARTICLE_COUNT) * 2 * Math.PI;
   const distance = 70 + (index % 4) * 28;
   const motionStyle = useAnimatedStyle(() => {
     const value = progress.get();
@@ -36,7 +36,7 @@ function Piece({
   });
   return (
     <Animated.View
-      style={[styles.piece, { backgroundColor: COLORS[index % COLORS.length] }, motionStyle]}
+      style={[styles.particle, { backgroundColor: COLORS[index % COLORS.length] }, motionStyle]}
     />
   );
 }
@@ -53,8 +53,8 @@ export function Confetti(): ReactElement | null {
   if (useReducedMotion()) return null;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.origin]}>
-      {Array.from({ length: PIECE_COUNT }, (_, index) => (
-        <Piece key={index} index={index} progress={progress} />
+      {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
+        <Particle key={index} index={index} progress={progress} />
       ))}
     </View>
   );
@@ -62,5 +62,5 @@ export function Confetti(): ReactElement | null {
 
 const styles = StyleSheet.create({
   origin: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  piece: { position: 'absolute', width: 8, height: 14, borderRadius: 3 },
+  particle: { position: 'absolute', width: 8, height: 14, borderRadius: 3 },
 });

@@ -21,7 +21,7 @@ import {
 import { formatDuration } from './labels';
 
 const BAR_WEIGHTS = [0.35, 0.6, 0.85, 0.55, 1, 0.5, 0.75, 0.95, 0.5, 0.7, 0.4];
-const RESTING_BAR_HEIGHT = 5;
+const MINIMUM_BAR_HEIGHT = 5;
 const BAR_HEIGHT_RANGE = 26;
 
 type LevelStore = Pick<StoreApi<{ level: number }>, 'subscribe'>;
@@ -29,7 +29,7 @@ type LevelStore = Pick<StoreApi<{ level: number }>, 'subscribe'>;
 function LevelBar({ level, weight }: { level: SharedValue<number>; weight: number }): ReactElement {
   const { accentText } = useColors();
   const heightStyle = useAnimatedStyle(() => ({
-    height: RESTING_BAR_HEIGHT + BAR_HEIGHT_RANGE * weight * level.get(),
+    height: MINIMUM_BAR_HEIGHT + BAR_HEIGHT_RANGE * weight * level.get(),
   }));
   return <Animated.View style={[styles.bar, { backgroundColor: accentText }, heightStyle]} />;
 }
@@ -70,7 +70,7 @@ function ElapsedTime({ isRunning }: { isRunning: boolean }): ReactElement {
 
 interface ListeningBarProps {
   store: LevelStore;
-  /** Stop is inert until then, so that the second tap of a double tap does not end the reading. */
+  /** False while the microphone opens or closes, when Stop shows a spinner. */
   isListening: boolean;
   onStop: () => void;
 }

@@ -7,6 +7,11 @@ export function useContentWidth(): number {
   return Math.min(useWindowDimensions().width, SIZE.content) - 2 * SPACING.lg;
 }
 
+/** Returns the width inside a card that fills the content. */
+export function useCardContentWidth(): number {
+  return useContentWidth() - 2 * SPACING.lg;
+}
+
 /** Returns the padding that centres a FlashList's content, since it supports no maximum width. */
 export function useListContentStyle(bottomInset: number): ViewStyle {
   const paddingHorizontal = (useWindowDimensions().width - useContentWidth()) / 2;

@@ -1,6 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
+import type { LocalDate } from '../domain/progress/localDate';
 import { isCharacterLanguage, type Accent, type Language } from '../domain/text/language';
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -15,6 +17,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 export const ACCENT_NAMES: Record<Accent, string> = { uk: 'UK', us: 'US' };
 
 export const STORAGE_ADVICE = 'Your device may be full. Free some space and try again.';
+
+export const DELETION_FAILURE_MESSAGE = 'Deleting did not finish. Please try again.';
 
 const numberFormat = new Intl.NumberFormat('en-GB');
 
@@ -50,6 +54,10 @@ export function formatDuration(durationSec: number): string {
 
 export function formatSpeechRate(rate: number): string {
   return `${rate.toFixed(1)}×`;
+}
+
+export function formatLocalDate(date: LocalDate, pattern: string): string {
+  return format(parseISO(date), pattern);
 }
 
 export function formatRelativeDay(date: Date | number, now: Date): string {

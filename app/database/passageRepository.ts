@@ -23,7 +23,12 @@ const passageSchema = z.object({
 
 const summarySchema = passageSchema
   .pick({ id: true, title: true, language: true, source: true, wordCount: true, createdAt: true })
-  .extend({ lastAccuracy: z.number().nullable(), lastUsedAt: z.number() });
+  .extend({
+    lastAccuracy: z.number().nullable(),
+    lastUsedAt: z.number(),
+    /** Follows the sentence that was last read on the photo. */
+    nextSentenceIndex: z.number().nullable(),
+  });
 export type PassageSummary = z.infer<typeof summarySchema>;
 
 export function insertPassage(executor: SqlExecutor, passage: Passage): Promise<void> {
@@ -57,7 +62,8 @@ export function listPassages(executor: SqlExecutor): Promise<PassageSummary[]> {
           ORDER BY sequence DESC LIMIT 1),
          latest.accuracy
        ) AS lastAccuracy,
-       coalesce(latest.endedAt, createdAt) AS lastUsedAt
+       coalesce(latest.endedAt, createdAt) AS lastUsedAt,
+       iif(latest.tokenEnd < wordCount, latest.sentenceIndex + 1, NULL) AS nextSentenceIndex
      FROM passages
      LEFT JOIN sessions AS latest
        ON latest.sequence = (SELECT max(sequence) FROM sessions WHERE passageId = passages.id)

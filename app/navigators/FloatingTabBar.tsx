@@ -17,7 +17,7 @@ import {
 import type { TabParams } from './routes';
 import { useTabBarOffset } from './tabBarInsets';
 
-const SELECTED_TAB_GROWTH = 2.4;
+const SELECTED_TAB_FLEX_GROW = 2.4;
 
 interface Tab {
   name: keyof TabParams;
@@ -40,11 +40,11 @@ interface TabButtonProps {
 
 function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
   const { primary, tabBar } = useColors();
-  const growthStyle = useAnimatedStyle(() => ({
-    flexGrow: withSpring(isSelected ? SELECTED_TAB_GROWTH : 1, SPRING),
+  const widthStyle = useAnimatedStyle(() => ({
+    flexGrow: withSpring(isSelected ? SELECTED_TAB_FLEX_GROW : 1, SPRING),
   }));
   return (
-    <Animated.View style={[styles.slot, growthStyle]}>
+    <Animated.View style={[styles.slot, widthStyle]}>
       <Pressable
         role="tab"
         aria-label={tab.label}

@@ -2,7 +2,7 @@ import type { FileStorage } from '../services/file-storage/FileStorage';
 
 export interface TemporaryFiles {
   /** Protects the cache until the returned function is called, once. The last release clears it. */
-  retain: () => () => void;
+  retainFiles: () => () => void;
   clearIfUnused: () => void;
 }
 
@@ -19,7 +19,7 @@ export function createTemporaryFiles(fileStorage: FileStorage): TemporaryFiles {
     }
   }
 
-  function retain(): () => void {
+  function retainFiles(): () => void {
     referenceCount += 1;
     return () => {
       referenceCount -= 1;
@@ -27,5 +27,5 @@ export function createTemporaryFiles(fileStorage: FileStorage): TemporaryFiles {
     };
   }
 
-  return { retain, clearIfUnused };
+  return { retainFiles, clearIfUnused };
 }

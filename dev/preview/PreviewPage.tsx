@@ -3,7 +3,7 @@ import { useRef, useState, type CSSProperties, type ReactElement } from 'react';
 import { palette } from '../../app/design-system/tokens/palette';
 import { DEFAULT_PREVIEW_OPTIONS, PREVIEW_CHOICES, type PreviewControls } from './previewOptions';
 
-function toWords(identifier: string): string {
+function formatOptionLabel(identifier: string): string {
   return identifier.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 }
 
@@ -56,7 +56,7 @@ export function PreviewPage(): ReactElement {
             >
               {values.map((value) => (
                 <option key={value} value={value}>
-                  {toWords(value)}
+                  {formatOptionLabel(value)}
                 </option>
               ))}
             </select>

@@ -7,7 +7,7 @@ export const PREVIEW_CHOICES = {
   microphone: ['granted', 'denied'],
   recognizer: RECOGNIZER_STATES,
   voice: ['available', 'withoutBoundaries', 'fallbackAccent', 'missing'],
-  camera: ['picked', 'noText', 'cancelled', 'permissionDenied'],
+  camera: ['picked', 'noText', 'canceled', 'permissionDenied'],
   pdf: ['picked', 'long', 'unreadablePage', 'locked', 'corrupt', 'empty'],
   billing: BILLING_MODES,
   storage: ['available', 'full'],

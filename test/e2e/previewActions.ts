@@ -19,12 +19,12 @@ export function findControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).first();
 }
 
-export function press(page, name, role) {
+export function pressControl(page, name, role) {
   return findControl(page, name, role).click();
 }
 
 export function openTab(page, name) {
-  return press(page, name, 'tab');
+  return pressControl(page, name, 'tab');
 }
 
 export function waitForText(page, text) {
@@ -42,15 +42,15 @@ export async function scrollToText(page, text) {
 }
 
 export async function pasteText(page, { text, title, language }) {
-  await press(page, 'Add');
-  await press(page, /^Paste,/);
+  await pressControl(page, 'Add');
+  await pressControl(page, /^Paste,/);
   await findControl(page, 'Text', 'textbox').fill(text);
   await findControl(page, 'Title', 'textbox').fill(title);
   if (language && language !== 'English') {
-    await press(page, /^Language,/);
-    await press(page, language, 'radio');
+    await pressControl(page, /^Language,/);
+    await pressControl(page, language, 'radio');
   }
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
   await page.getByRole('button', { name: `${title},` }).waitFor();
 }
 
@@ -62,8 +62,8 @@ export async function openPastedText(page, passage) {
 
 export async function buyPremium(page) {
   await openTab(page, 'Settings');
-  await press(page, /^Readlark Premium/);
-  await press(page, 'Buy');
+  await pressControl(page, /^Readlark Premium/);
+  await pressControl(page, 'Buy');
   await waitForText(page, 'You have Premium');
 }
 

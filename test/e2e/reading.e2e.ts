@@ -4,7 +4,7 @@ import {
   findControl,
   openApp,
   openPastedText,
-  press,
+  pressControl,
   sayWords,
   waitForText,
 } from './previewActions';
@@ -23,9 +23,9 @@ test('pastes a paragraph, plays it, reads it and shows the score', async ({ page
   await openApp(page);
   await openPastedText(page, BRIDGE_PASSAGE);
 
-  await press(page, 'Play');
+  await pressControl(page, 'Play');
   await expect(findControl(page, /, being spoken$/)).toBeVisible();
-  await press(page, 'Read');
+  await pressControl(page, 'Read');
 
   await expect(findControl(page, 'Saturday, correct')).toBeVisible();
   await expect(page.getByText('100.0%')).toBeVisible({ timeout: 60_000 });
@@ -45,7 +45,7 @@ test('moves no word when words turn green', async ({ page }) => {
   await openPastedText(page, BRIDGE_PASSAGE);
   const expectedPositions = await getWordPositions(page);
 
-  await press(page, 'Read');
+  await pressControl(page, 'Read');
   await sayWords(page, FIRST_WORDS);
   await findControl(page, 'grandfather, correct').waitFor();
 
@@ -55,16 +55,16 @@ test('moves no word when words turn green', async ({ page }) => {
 test('scrolls to follow the voice to line 30', async ({ page }) => {
   await openApp(page);
   await openPastedText(page, { title: 'Lines', text: NUMBERED_LINES });
-  await press(page, 'Speech rate 1.0×');
-  await press(page, 'Speech rate 1.2×');
+  await pressControl(page, 'Speech rate 1.0×');
+  await pressControl(page, 'Speech rate 1.2×');
 
-  await press(page, 'Play');
+  await pressControl(page, 'Play');
   await page.waitForFunction(
     () => document.querySelector('[aria-label="30, being spoken"]'),
     null,
     { timeout: 90_000 },
   );
-  await press(page, 'Pause');
+  await pressControl(page, 'Pause');
 
   await expect(findControl(page, /^30/)).toBeInViewport();
   await expect(findControl(page, '1')).not.toBeInViewport();
@@ -72,7 +72,7 @@ test('scrolls to follow the voice to line 30', async ({ page }) => {
 
 test('selects the sentence under a tap on a zoomed photo', async ({ page }) => {
   await openApp(page, { hasSampleData: true });
-  await press(page, /^The Red Kite, English/);
+  await pressControl(page, /^The Red Kite, English/);
   const sentence = findControl(page, /^The wind was strong/);
   const { x, y, width, height } = await sentence.boundingBox();
 

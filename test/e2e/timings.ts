@@ -1,18 +1,11 @@
 import { test } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-import { findControl, openApp, pasteText, press, setOptions } from './previewActions';
+import { LANGUAGE_NAMES } from '../../app/components/labels';
+import { findControl, openApp, pasteText, pressControl, setOptions } from './previewActions';
 
 const CPU_SLOWDOWN = 4;
 const PASSAGE_LENGTHS = [500, 5_000];
-const LANGUAGES = {
-  en: 'English',
-  zh: 'Chinese',
-  ja: 'Japanese',
-  ko: 'Korean',
-  es: 'Spanish',
-  fr: 'French',
-};
 const MEASURED_WORD_COUNT = 30;
 
 function createText(language, length) {
@@ -82,7 +75,7 @@ function printTimings(title, timings) {
 
 test.beforeEach(({ page }) => page.addInitScript(installTimer));
 
-for (const [language, languageName] of Object.entries(LANGUAGES)) {
+for (const [language, languageName] of Object.entries(LANGUAGE_NAMES)) {
   for (const length of PASSAGE_LENGTHS) {
     test(`${language}, ${length} characters`, async ({ page }) => {
       await openApp(page, { options: { reading: 'silent' } });
@@ -100,7 +93,7 @@ for (const [language, languageName] of Object.entries(LANGUAGES)) {
         findControl(page, /being spoken$/),
         '[role=dialog] [role=list], [role=dialog] [role=alert]',
       );
-      await press(page, 'Close word');
+      await pressControl(page, 'Close word');
       await page.waitForTimeout(2_000);
       const read = await measurePress(
         findControl(page, 'Read'),
@@ -133,9 +126,9 @@ test('launch, tabs and import', async ({ page }) => {
     findControl(page, 'Settings', 'tab'),
     '[aria-label="Haptics"]',
   );
-  await press(page, 'My Texts', 'tab');
-  await press(page, 'Add');
-  await press(page, /^Paste,/);
+  await pressControl(page, 'My Texts', 'tab');
+  await pressControl(page, 'Add');
+  await pressControl(page, /^Paste,/);
   await findControl(page, 'Title', 'textbox').fill('Timed');
   await findControl(page, 'Text', 'textbox').fill(createText('en', 5_000));
   const save = await measurePress(findControl(page, 'Save'), '[aria-label^="Timed,"]');

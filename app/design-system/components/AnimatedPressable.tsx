@@ -24,9 +24,9 @@ export function AnimatedPressable({
 }: AnimatedPressableProps): ReactElement {
   const pressProgress = useSharedValue(0);
   const scaleRange = useReducedMotion() ? 0 : 1 - PRESSED_SCALE;
-  const restingOpacity = pressableProps.disabled && !pressableProps['aria-busy'] ? 0.45 : 1;
+  const idleOpacity = pressableProps.disabled && !pressableProps['aria-busy'] ? 0.45 : 1;
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: restingOpacity - 0.15 * pressProgress.get(),
+    opacity: idleOpacity - 0.15 * pressProgress.get(),
     transform: [{ scale: 1 - scaleRange * pressProgress.get() }],
   }));
 

@@ -28,7 +28,7 @@ export function LabeledInput({
 }: LabeledInputProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const restingBorderColor = isFocused ? colors.accentText : colors.card;
+  const validBorderColor = isFocused ? colors.accentText : colors.card;
 
   const multilineHeight = useWindowDimensions().height * MULTILINE_HEIGHT_RATIO;
   const setFocusedOffset = use(FocusedFieldContext);
@@ -62,7 +62,7 @@ export function LabeledInput({
           {
             color: colors.text,
             backgroundColor: colors.card,
-            borderColor: error === undefined ? restingBorderColor : colors.dangerText,
+            borderColor: error === undefined ? validBorderColor : colors.dangerText,
           },
         ]}
       />

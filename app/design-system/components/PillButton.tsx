@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { isAccidentalTap } from '../isAccidentalTap';
 import { useColors } from '../theme';
 import { RADIUS, SIZE, SPACING } from '../tokens/dimensions';
 import { AnimatedPressable } from './AnimatedPressable';
@@ -43,7 +44,7 @@ export function PillButton({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={(event) => !isAccidentalTap(label, event) && onPress()}
       style={[
         styles.button,
         { backgroundColor: fill },

@@ -9,7 +9,7 @@ import { FIXED_COLORS } from '../tokens/themes';
 import { ListRow, type ListRowProps } from './ListRow';
 
 const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'tile'> {
   isOn: boolean;
@@ -19,7 +19,7 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'tile
 function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
   const { primary, outline } = useColors();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRING) }],
+    transform: [{ translateX: withSpring(isOn ? THUMB_OFFSET : 0, SPRING) }],
   }));
   return (
     <View style={[styles.track, { backgroundColor: isOn ? primary.fill : outline }]}>
@@ -49,6 +49,6 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  track: { padding: 4, paddingRight: 4 + THUMB_TRAVEL, borderRadius: RADIUS.pill },
+  track: { padding: 4, paddingRight: 4 + THUMB_OFFSET, borderRadius: RADIUS.pill },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADIUS.pill },
 });

@@ -21,7 +21,7 @@ export function ScrollContent({ bottomInset = 0, children }: ScrollContentProps)
     [],
   );
 
-  function revealFocusedField(): void {
+  function scrollToFocusedField(): void {
     if (focusedOffset.current !== null)
       scrollRef.current?.scrollTo({ y: focusedOffset.current - SPACING.sm });
   }
@@ -31,7 +31,7 @@ export function ScrollContent({ bottomInset = 0, children }: ScrollContentProps)
       ref={scrollRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedField}
+      onLayout={scrollToFocusedField}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.lg }]}
     >
       <FocusedFieldContext value={setFocusedOffset}>{children}</FocusedFieldContext>

@@ -16,7 +16,7 @@ import {
 } from '../../design-system';
 import type { MissedWord } from '../../domain/sessions/session';
 
-import type { DrillState } from '../../stores/drill/createDrillStore';
+import { isAttemptActive, type DrillState } from '../../stores/drill/createDrillStore';
 import { isReadingBlocked, useSpeechSupport } from '../../stores/queries/speechQueries';
 import { useModelVoice } from '../../stores/useModelVoice';
 import { WordCoaching } from './WordCoaching';
@@ -77,7 +77,7 @@ export function DrillWordStep({
       </ScrollContent>
       <ScreenFooter>
         <RecognizerNotice language={language} support={support} />
-        {phase.kind === 'starting' || phase.kind === 'listening' ? (
+        {isAttemptActive(phase) ? (
           <ListeningBar
             store={store}
             isListening={phase.kind === 'listening'}

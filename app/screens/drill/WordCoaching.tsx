@@ -15,7 +15,7 @@ import {
 import { findSoundTip } from '../../domain/coaching/findSoundTip';
 import { findWordInSentence, getWordContext } from '../../domain/coaching/findWordInSentence';
 import type { MissedWord } from '../../domain/sessions/session';
-import type { DrillPhase } from '../../stores/drill/createDrillStore';
+import { isAttemptActive, type DrillPhase } from '../../stores/drill/createDrillStore';
 import { useWordLookup } from '../../stores/queries/dictionaryQueries';
 import { getFeedback } from './getFeedback';
 import { MarkedText } from './MarkedText';
@@ -43,8 +43,8 @@ export function WordCoaching({ missedWord, phase }: WordCoachingProps): ReactEle
   const feedback = getFeedback(phase, heardText, tip);
   const isCorrect = phase.kind === 'correct';
   // The microphone would hear an announcement.
-  const isMicrophoneOpen = phase.kind === 'starting' || phase.kind === 'listening';
-  useAnnouncement(isMicrophoneOpen ? undefined : `${feedback.title} ${feedback.subtitle}`);
+
+  useAnnouncement(isAttemptActive(phase) ? undefined : `${feedback.title} ${feedback.subtitle}`);
 
   return (
     <>

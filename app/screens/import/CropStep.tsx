@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { fitImage, useLayoutSize } from '../../components/boxLayout';
+import { fitImage } from '../../components/boxLayout';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import {
   AppText,
   CircleButton,

@@ -43,7 +43,7 @@ function CurrentStep({ textImport }: { textImport: Import }): ReactElement {
     case 'saved':
       return <ReviewStep textImport={textImport} />;
     case 'picking':
-    case 'cancelled':
+    case 'canceled':
       return (
         <PageLayout onBack={onCancel}>
           <LoadingIndicator />
@@ -60,7 +60,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
   const phaseKind = useStore(textImport.store, (state) => state.phase.kind);
 
   useEffect(() => {
-    const releaseFiles = context.temporaryFiles.retain();
+    const releaseFiles = context.temporaryFiles.retainFiles();
     if (textImport.store.getState().phase.kind === 'picking') textImport.pickPage();
     return () => {
       textImport.cancelStep();
@@ -70,7 +70,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
 
   useEffect(() => {
     if (!navigation.isFocused()) return;
-    if (phaseKind === 'cancelled') navigation.goBack();
+    if (phaseKind === 'canceled') navigation.goBack();
     if (phaseKind === 'saved') navigation.popTo('Tabs', { screen: 'MyTexts' });
   }, [navigation, phaseKind]);
 

@@ -3,7 +3,7 @@ import { Image, Pressable, StyleSheet, useWindowDimensions, View } from 'react-n
 import { useStore } from 'zustand';
 
 import { fitImage, getBoxStyle } from '../../components/boxLayout';
-import { useContentWidth } from '../../components/contentLayout';
+import { useCardContentWidth } from '../../components/contentLayout';
 import { PageSwitcher } from '../../components/PageSwitcher';
 import { AppIcon, Card, FIXED_COLORS, PillButton, RADIUS, SPACING } from '../../design-system';
 import { MAXIMUM_PAGE_COUNT } from '../../domain/passages/passage';
@@ -40,11 +40,11 @@ function BlockToggle({ block, isIncluded, onPress }: BlockToggleProps): ReactEle
 export function PagePreview({ textImport }: { textImport: Import }): ReactElement | null {
   const pages = useStore(textImport.store, (state) => state.pages);
   const blocks = useStore(textImport.store, (state) => state.blocks);
-  const excludedBlockIds = useStore(textImport.store, (state) => state.excludedBlockIds);
+  const excludedBlocks = useStore(textImport.store, (state) => state.excludedBlocks);
   const isPhoto = textImport.source !== 'pdf';
   const [pageIndex, setPageIndex] = useState(isPhoto ? pages.length - 1 : 0);
   const bounds = {
-    width: useContentWidth() - 2 * SPACING.lg,
+    width: useCardContentWidth(),
     height: useWindowDimensions().height * PAGE_HEIGHT_RATIO,
   };
   const page = pages[pageIndex];
@@ -65,7 +65,7 @@ export function PagePreview({ textImport }: { textImport: Import }): ReactElemen
             <BlockToggle
               key={block.id}
               block={block}
-              isIncluded={!excludedBlockIds.includes(block.id)}
+              isIncluded={!excludedBlocks.some(({ id }) => id === block.id)}
               onPress={() => textImport.toggleBlock(block.id)}
             />
           ))}

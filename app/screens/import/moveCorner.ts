@@ -1,4 +1,5 @@
 import type { Box } from '../../domain/scanning/types';
+import { clamp } from '../../domain/utils/clamp';
 
 const MINIMUM_CROP_SIZE = 0.15;
 
@@ -17,8 +18,8 @@ function moveEdge(
   delta: number,
 ): [number, number] {
   const end = start + length;
-  if (!isStart) return [start, Math.max(MINIMUM_CROP_SIZE, Math.min(1, end + delta) - start)];
-  const newStart = Math.min(end - MINIMUM_CROP_SIZE, Math.max(0, start + delta));
+  if (!isStart) return [start, clamp(length + delta, MINIMUM_CROP_SIZE, 1 - start)];
+  const newStart = clamp(start + delta, 0, end - MINIMUM_CROP_SIZE);
   return [newStart, end - newStart];
 }
 

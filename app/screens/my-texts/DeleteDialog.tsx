@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DELETION_FAILURE_MESSAGE } from '../../components/labels';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { ModalDialog, NoticeBanner } from '../../design-system';
 import { useAppContext } from '../../stores/AppContext';
@@ -21,13 +22,11 @@ export function DeleteDialog({ passage, onClose }: DeleteDialogProps): ReactElem
   return (
     <ModalDialog
       title={`Delete “${passage.title}”?`}
-      message="The text, its pictures and its recordings will go. Your scores and your streak will stay."
+      message="The text, its pictures and its recordings will be deleted. Your scores and your streak will stay."
       confirm={{ label: 'Delete', isDestructive: true, isBusy: isPending, onPress: runAction }}
       cancel={{ label: 'Cancel', onPress: onClose }}
     >
-      {hasFailed && (
-        <NoticeBanner tone="error" message="Deleting did not finish. Please try again." />
-      )}
+      {hasFailed && <NoticeBanner tone="error" message={DELETION_FAILURE_MESSAGE} />}
     </ModalDialog>
   );
 }

@@ -25,8 +25,11 @@ export function PassageList({ passages }: { passages: readonly PassageSummary[] 
     passage.lastUsedAt > latest.lastUsedAt ? passage : latest,
   );
 
-  function openPassage({ id }: PassageSummary): void {
-    navigation.navigate('Practice', { passageId: id });
+  function openPassage({ id, nextSentenceIndex }: PassageSummary): void {
+    navigation.navigate('Practice', {
+      passageId: id,
+      sentenceIndex: nextSentenceIndex ?? undefined,
+    });
   }
 
   return (
@@ -37,7 +40,11 @@ export function PassageList({ passages }: { passages: readonly PassageSummary[] 
         contentContainerStyle={contentStyle}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <ResumeCard title={latestPassage.title} onPress={() => openPassage(latestPassage)} />
+          <ResumeCard
+            title={latestPassage.title}
+            isNew={latestPassage.lastAccuracy === null}
+            onPress={() => openPassage(latestPassage)}
+          />
         }
         ListFooterComponent={
           <AppText

@@ -11,24 +11,26 @@ import {
   SPACING,
   SurfaceView,
 } from '../../design-system';
+import { clamp } from '../../domain/utils/clamp';
 import { useProgressSummary } from '../../stores/queries/progressQueries';
 
 const TEXT_AND_PADDING_WIDTH = 212;
 
 interface ResumeCardProps {
   title: string;
+  isNew: boolean;
   onPress: () => void;
 }
 
-export function ResumeCard({ title, onPress }: ResumeCardProps): ReactElement {
+export function ResumeCard({ title, isNew, onPress }: ResumeCardProps): ReactElement {
   const streak = useProgressSummary().data?.currentStreak ?? 0;
-  const mascotSize = Math.max(0, Math.min(128, useContentWidth() - TEXT_AND_PADDING_WIDTH));
+  const mascotSize = clamp(useContentWidth() - TEXT_AND_PADDING_WIDTH, 0, 128);
   return (
     <SurfaceView kind="brand" style={styles.card}>
       <Column isFlexible align="flex-start" gap="sm">
         <AppText variant="overline">{streak > 0 ? `${streak}-day streak` : 'Up next'}</AppText>
         <AppText variant="heading" numberOfLines={3}>
-          {`Keep going with\n${title}`}
+          {`${isNew ? 'Start reading' : 'Keep going with'}\n${title}`}
         </AppText>
         <PillButton label="Read" icon="mic" isCompact onPress={onPress} />
       </Column>

@@ -18,7 +18,8 @@ import {
 import { WEEKLY_SESSION_LIMIT } from '../../domain/premium/allowance';
 import type { ScreenProps } from '../../navigators/routes';
 import { useIsPremium } from '../../stores/premiumStore';
-import { formatPrice, ProductList } from './ProductList';
+import { formatPrice } from './formatPrice';
+import { ProductList } from './ProductList';
 import { usePaywall } from './usePaywall';
 
 const BENEFITS = [

@@ -17,20 +17,14 @@ import {
 } from '../../design-system';
 import type { Product } from '../../services/billing/Billing';
 import { getBillingFailure } from '../../stores/premiumStore';
+import { formatPrice } from './formatPrice';
 
-const PERIOD_LABELS = {
-  yearly: { title: 'Yearly', unit: 'a year' },
-  monthly: { title: 'Monthly', unit: 'a month' },
-};
+const PERIOD_TITLES = { yearly: 'Yearly', monthly: 'Monthly' };
 
 interface ProductListProps {
   query: UseQueryResult<Product[]>;
   selectedProduct: Product | undefined;
   onSelect: (product: Product) => void;
-}
-
-export function formatPrice({ formattedPrice, period }: Product): string {
-  return `${formattedPrice} ${PERIOD_LABELS[period].unit}`;
 }
 
 /** Rounds down, so that the saving is never overstated. */
@@ -77,7 +71,7 @@ export function ProductList({ query, selectedProduct, onSelect }: ProductListPro
             <ListRow
               role="radio"
               aria-checked={isSelected}
-              title={PERIOD_LABELS[product.period].title}
+              title={PERIOD_TITLES[product.period]}
               subtitle={formatPrice(product)}
               trailing={
                 <>

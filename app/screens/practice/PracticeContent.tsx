@@ -60,6 +60,7 @@ export function PracticeContent({
       <ScreenFooter>
         <PracticeNotices
           practice={practice}
+          target={view.target}
           support={support}
           isImageMissing={view.imageStatus === 'missing'}
         />

@@ -13,7 +13,7 @@ import { useRemainingSessions } from '../../stores/queries/progressQueries';
 import { useSettings } from '../../stores/settingsStore';
 import type { PracticeView } from './usePracticeView';
 
-function useRestingSubtitle(language: Language): string {
+function useIdleSubtitle(language: Language): string {
   const { accent } = useSettings().settings;
   const remainingSessions = useRemainingSessions();
   return [
@@ -27,7 +27,7 @@ function useRestingSubtitle(language: Language): string {
 
 interface LiveHeaderProps {
   title: string;
-  restingSubtitle: string;
+  idleSubtitle: string;
   practice: Practice;
   range: TokenRange;
   leading: ReactNode;
@@ -36,7 +36,7 @@ interface LiveHeaderProps {
 
 /** Renders at every word. The buttons arrive as elements, so that they do not. */
 function LiveHeader({
-  restingSubtitle,
+  idleSubtitle,
   practice,
   range,
   ...headerProps
@@ -58,7 +58,7 @@ function LiveHeader({
   return (
     <ProgressHeader
       {...headerProps}
-      subtitle={isReading ? readingSubtitle : restingSubtitle}
+      subtitle={isReading ? readingSubtitle : idleSubtitle}
       progress={Math.max(0, completedCount) / (tokenEnd - tokenStart)}
     />
   );
@@ -78,12 +78,12 @@ export function PracticeHeader({
   onOpenAids,
 }: PracticeHeaderProps): ReactElement {
   const isReading = useStore(practice.store, (state) => isInSession(state.phase));
-  const restingSubtitle = useRestingSubtitle(practice.tokenizedText.language);
+  const idleSubtitle = useIdleSubtitle(practice.tokenizedText.language);
 
   return (
     <LiveHeader
       title={title}
-      restingSubtitle={restingSubtitle}
+      idleSubtitle={idleSubtitle}
       practice={practice}
       range={view.target}
       leading={<BackButton />}

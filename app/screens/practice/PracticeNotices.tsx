@@ -7,16 +7,18 @@ import {
   RecognizerNotice,
 } from '../../components/RecognizerNotice';
 import { NoticeBanner, type Notice } from '../../design-system';
+import type { ReadingTarget } from '../../domain/sessions/session';
 import type { Accent, Language } from '../../domain/text/language';
 import type { Practice } from '../../stores/practice/createPractice';
 import type { PracticeNotice } from '../../stores/practice/practiceState';
 import { isReadingBlocked, type SpeechSupport } from '../../stores/queries/speechQueries';
 import { useSettings } from '../../stores/settingsStore';
+import { StartPositionNotice } from './StartPositionNotice';
 
 const EVENT_NOTICES: Record<PracticeNotice, Notice> = {
   nothingHeard: {
     icon: 'ear',
-    message: 'Readlark did not hear any of these words. No session was used, so have another go.',
+    message: 'Readlark did not hear any of these words. No session was used, so try again.',
   },
   permissionRefused: {
     icon: 'mic-off',
@@ -55,6 +57,7 @@ function getFallbackMessages(
 
 interface PracticeNoticesProps {
   practice: Practice;
+  target: ReadingTarget;
   support: SpeechSupport;
   isImageMissing: boolean;
 }
@@ -62,6 +65,7 @@ interface PracticeNoticesProps {
 /** Shows the most urgent notice only, so that the passage keeps its space. */
 export function PracticeNotices({
   practice,
+  target,
   support,
   isImageMissing,
 }: PracticeNoticesProps): ReactElement | null {
@@ -69,7 +73,7 @@ export function PracticeNotices({
   const { accent } = useSettings().settings;
   const notice = useStore(practice.store, (state) => state.notice);
   const phaseKind = useStore(practice.store, (state) => state.phase.kind);
-  const isResting = phaseKind === 'idle' || phaseKind === 'paused';
+  const isIdleOrPaused = phaseKind === 'idle' || phaseKind === 'paused';
 
   if (notice === 'voiceFailed' && support.voiceStatus === 'missing') {
     return (
@@ -79,14 +83,17 @@ export function PracticeNotices({
       />
     );
   }
-  if (isResting && notice !== 'voiceFailed' && isReadingBlocked(support))
+  if (isIdleOrPaused && notice !== 'voiceFailed' && isReadingBlocked(support))
     return <RecognizerNotice language={language} support={support} />;
   const isOutdated = notice === 'permissionRefused' && support.permission === 'granted';
   if (notice && !isOutdated) return <NoticeBanner {...EVENT_NOTICES[notice]} />;
 
   const messages = getFallbackMessages(support, language, accent);
   if (isImageMissing) messages.unshift('The picture of this page is missing, so here is its text.');
-  return phaseKind === 'idle' && messages.length > 0 ? (
-    <NoticeBanner message={messages.join(' ')} />
+  if (phaseKind !== 'idle') return null;
+  if (messages.length > 0) return <NoticeBanner message={messages.join(' ')} />;
+  const isContinued = target.sentenceIndex === null && target.tokenStart > 0;
+  return isContinued ? (
+    <StartPositionNotice passage={practice.tokenizedText} tokenStart={target.tokenStart} />
   ) : null;
 }

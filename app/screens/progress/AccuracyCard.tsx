@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatAccuracy } from '../../components/labels';
+import { useCardContentWidth } from '../../components/contentLayout';
+import { formatAccuracy, formatLocalDate } from '../../components/labels';
 import { AppText, Card, Column, Row, SegmentedControl } from '../../design-system';
 import { getAccuracyTrend, type TrendPeriod, type TrendPoint } from '../../domain/progress/charts';
 import type { ProgressSummary } from '../../stores/queries/progressQueries';
 import { AccuracyChart } from './AccuracyChart';
-import { ChartTarget, formatLocalDate, useChartWidth } from './chartParts';
+import { ChartTarget } from './ChartTarget';
 import { CHART_HEIGHT, getChartGeometry } from './getChartGeometry';
 
 const PERIODS: readonly TrendPeriod[] = ['days', 'weeks'];
@@ -21,7 +22,7 @@ function describePoint({ date, accuracy }: TrendPoint, period: TrendPeriod): str
 }
 
 export function AccuracyCard({ summary }: { summary: ProgressSummary }): ReactElement {
-  const width = useChartWidth();
+  const width = useCardContentWidth();
   const [period, setPeriod] = useState<TrendPeriod>('days');
   const [selectedDate, setSelectedDate] = useState<string>();
   const geometry = getChartGeometry(

@@ -1,8 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Polygon, Polyline, Stop } from 'react-native-svg';
 
+import { formatLocalDate } from '../../components/labels';
 import { useColors } from '../../design-system';
-import { AxisLabel, formatLocalDate } from './chartParts';
+import { AxisLabel } from './AxisLabel';
 import {
   CHART_HEIGHT,
   PLOT_BOTTOM,

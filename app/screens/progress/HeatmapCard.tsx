@@ -2,11 +2,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { formatCount } from '../../components/labels';
+import { useCardContentWidth } from '../../components/contentLayout';
+import { formatCount, formatLocalDate } from '../../components/labels';
 import { AppText, Card, Row, useColors } from '../../design-system';
 import { getHeatmapDays, WEEK_COUNT, type HeatmapDay } from '../../domain/progress/charts';
 import type { ProgressSummary } from '../../stores/queries/progressQueries';
-import { AxisLabel, ChartTarget, formatLocalDate, useChartWidth } from './chartParts';
+import { AxisLabel } from './AxisLabel';
+import { ChartTarget } from './ChartTarget';
 
 const LABEL_WIDTH = 20;
 const LABEL_HEIGHT = 20;
@@ -26,7 +28,7 @@ function isFirstMonday({ date }: HeatmapDay, index: number): boolean {
 
 export function HeatmapCard({ summary }: { summary: ProgressSummary }): ReactElement {
   const colors = useColors();
-  const width = useChartWidth();
+  const width = useCardContentWidth();
   const days = useMemo(() => getHeatmapDays(summary.dailyTotals, summary.today), [summary]);
   const [selectedDate, setSelectedDate] = useState<string>();
   const selectedDay = days.find((day) => day.date === selectedDate);

@@ -26,12 +26,12 @@ function Accuracy({ accuracy }: { accuracy: number }): ReactElement {
 
 interface ResultHeaderProps extends HeadlineFacts {
   title: string;
-  isFresh: boolean;
+  isNewResult: boolean;
 }
 
-export function ResultHeader({ title, isFresh, ...facts }: ResultHeaderProps): ReactElement {
+export function ResultHeader({ title, isNewResult, ...facts }: ResultHeaderProps): ReactElement {
   return (
-    <MascotHeader isCelebrating={isFresh && (isBestScore(facts) || isPerfect(facts))}>
+    <MascotHeader isCelebrating={isNewResult && (isBestScore(facts) || isPerfect(facts))}>
       <AppText
         variant="overline"
         tone="secondaryText"

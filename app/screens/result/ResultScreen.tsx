@@ -52,11 +52,11 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
     return <LockedPage message="Premium keeps every session in your history." />;
 
   const { session, passage, missedWords, wordResults } = report;
-  const isFresh = origin !== 'history';
+  const isNewResult = origin !== 'history';
   const unreachedResults = wordResults.filter(({ status }) => status === 'pending');
 
   function openPractice(position: Omit<PracticeParams, 'passageId'>): void {
-    if (!isFresh && !isPremium) navigation.navigate('Paywall');
+    if (!isNewResult && !isPremium) navigation.navigate('Paywall');
     else if (passage) navigation.replace('Practice', { passageId: passage.id, ...position });
   }
 
@@ -69,7 +69,7 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
           bestAccuracy={report.bestAccuracy}
           missedCount={missedWords.length}
           unreachedCount={unreachedResults.length}
-          isFresh={isFresh}
+          isNewResult={isNewResult}
         />
       }
     >
@@ -90,7 +90,7 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
             <WordChips words={missedWords} />
           </>
         )}
-        {unreachedResults[0] && (
+        {unreachedResults[0] && session.sentenceIndex === null && (
           <RowGroup>
             <ListRow
               title="Continue from here"
@@ -115,7 +115,7 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
       </ScrollContent>
       <ResultActions
         report={report}
-        isLocked={!isFresh && !isPremium}
+        isLocked={!isNewResult && !isPremium}
         onPractice={openPractice}
         onDone={() => navigation.goBack()}
       />

@@ -24,8 +24,8 @@ export function getHeadline(facts: HeadlineFacts): string {
   if (isBestScore(facts)) return 'Your best yet!';
   if (isPerfect(facts)) return 'Every word right!';
   if (accuracy >= 90) return 'Nearly every word!';
-  if (missedCount === 0 && unreachedCount > 0) return 'No slips so far!';
+  if (missedCount === 0 && unreachedCount > 0) return 'No mistakes so far!';
   if (accuracy >= 70) return 'Most words right!';
   if (accuracy > 50) return 'More than half. Keep going!';
-  return 'You have made a start!';
+  return 'Good start!';
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { DELETION_FAILURE_MESSAGE } from '../../components/labels';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { ListRow, ModalDialog, NoticeBanner, RowGroup } from '../../design-system';
 import { useAppNavigation } from '../../navigators/routes';
@@ -41,7 +42,7 @@ export function DataSettings(): ReactElement {
       {deletion === 'confirming' && (
         <ModalDialog
           title="Delete all data?"
-          message="Every text, picture, recording, score and setting will go for good. Only Premium and the number of sessions used this week will stay."
+          message="Every text, picture, recording, score and setting will be deleted for ever. Only Premium and the number of sessions used this week will stay."
           confirm={{
             label: 'Delete everything',
             isDestructive: true,
@@ -50,9 +51,7 @@ export function DataSettings(): ReactElement {
           }}
           cancel={{ label: 'Cancel', onPress: () => setDeletion('idle') }}
         >
-          {hasFailed && (
-            <NoticeBanner tone="error" message="Deleting did not finish. Please try again." />
-          )}
+          {hasFailed && <NoticeBanner tone="error" message={DELETION_FAILURE_MESSAGE} />}
         </ModalDialog>
       )}
     </>

@@ -38,7 +38,7 @@ export function PracticeSettings(): ReactElement {
         <SpeechRateRow />
         <SwitchRow
           title="Haptics"
-          subtitle="A tap for each right word"
+          subtitle="A buzz for each right word"
           tile={{ icon: 'pulse', color: 'green' }}
           isOn={settings.hasHaptics}
           onChange={(hasHaptics) => updateSettings({ hasHaptics })}

@@ -6,7 +6,7 @@ export interface ImageFile extends ImageSize {
 }
 
 export type ImagePickResult =
-  { kind: 'picked'; image: ImageFile } | { kind: 'cancelled' } | { kind: 'permissionDenied' };
+  { kind: 'picked'; image: ImageFile } | { kind: 'canceled' } | { kind: 'permissionDenied' };
 
 export interface ImageEdit {
   /** Clockwise rotation, applied before `crop`. */

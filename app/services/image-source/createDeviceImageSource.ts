@@ -27,7 +27,7 @@ export function createDeviceImageSource(): ImageSource {
       }
       const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
       const image = await renderPickedImage(await launchPicker(PICKER_OPTIONS));
-      return image ? { kind: 'picked', image } : { kind: 'cancelled' };
+      return image ? { kind: 'picked', image } : { kind: 'canceled' };
     },
 
     async getPendingImage() {

@@ -8,7 +8,7 @@ export interface PdfDocument {
 
 export type PdfPickResult =
   | { kind: 'picked'; document: PdfDocument }
-  | { kind: 'cancelled' }
+  | { kind: 'canceled' }
   | { kind: 'locked' }
   | { kind: 'corrupt' }
   | { kind: 'empty' };

@@ -32,7 +32,7 @@ export function createDevicePdfRenderer(): PdfRenderer {
         copyToCacheDirectory: true,
       });
       const asset = result.assets?.[0];
-      return asset ? openDocument(asset.uri) : { kind: 'cancelled' };
+      return asset ? openDocument(asset.uri) : { kind: 'canceled' };
     },
 
     renderPage: (document, pageIndex) =>

@@ -16,6 +16,10 @@ export type DrillPhase =
   | { kind: 'attemptsExhausted' }
   | AttemptResult;
 
+export function isAttemptActive({ kind }: DrillPhase): boolean {
+  return kind === 'starting' || kind === 'listening';
+}
+
 export interface DrillState {
   /** Equals the number of words when the drill has ended. */
   wordIndex: number;
@@ -65,7 +69,7 @@ export function createDrillStore(
       startAttempt: async () => {
         const { wordIndex, phase } = get();
         const missedWord = words[wordIndex];
-        if (!missedWord || phase.kind === 'starting' || phase.kind === 'listening') return;
+        if (!missedWord || isAttemptActive(phase)) return;
 
         attemptController = new AbortController();
         set({ phase: { kind: 'starting' }, level: 0 });

@@ -8,9 +8,9 @@ import type { ImageFile } from '../../services/image-source/ImageSource';
 import type { AppContext } from '../AppContext';
 import { savePassages } from '../passages/savePassages';
 import { createScanActions, type ScanActions } from './createScanActions';
+import { toggleBlock } from './draftChanges';
 import {
   NOTHING_RECOGNIZED,
-  toggleBlock,
   type ImportPhase,
   type ImportSource,
   type ImportState,
@@ -41,7 +41,7 @@ export function createImport(context: AppContext, source: ImportSource, image?: 
     pages: [],
     unreadablePageNumbers: [],
     blocks: [],
-    excludedBlockIds: [],
+    excludedBlocks: [],
     recognized: NOTHING_RECOGNIZED,
   }));
 
@@ -52,7 +52,7 @@ export function createImport(context: AppContext, source: ImportSource, image?: 
     const problem = findTextProblem(normalizedText, language);
     if (problem) return problem;
 
-    const releaseFiles = context.temporaryFiles.retain();
+    const releaseFiles = context.temporaryFiles.retainFiles();
     store.setState({ phase: { kind: 'saving' } });
     try {
       await savePassages(context, {

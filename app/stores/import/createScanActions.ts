@@ -5,14 +5,13 @@ import type { Language } from '../../domain/text/language';
 import type { ImageEdit, ImageFile } from '../../services/image-source/ImageSource';
 import type { PdfDocument } from '../../services/pdf-renderer/PdfRenderer';
 import type { AppContext } from '../AppContext';
-import {
-  appendPages,
-  clearPages,
-  type ImportFailure,
-  type ImportPhase,
-  type ImportSource,
-  type ImportState,
-  type ScannedPage,
+import { appendPages, clearPages } from './draftChanges';
+import type {
+  ImportFailure,
+  ImportPhase,
+  ImportSource,
+  ImportState,
+  ScannedPage,
 } from './importState';
 import { recognizePages, type PageSource } from './recognizePages';
 
@@ -42,7 +41,7 @@ export function createScanActions(
   function cancelStep(): void {
     stepController?.abort();
     store.setState(({ pages }) => ({
-      phase: { kind: pages.length > 0 ? 'reviewing' : 'cancelled' },
+      phase: { kind: pages.length > 0 ? 'reviewing' : 'canceled' },
     }));
   }
 
@@ -51,7 +50,7 @@ export function createScanActions(
     if (stepController && !stepController.signal.aborted) return;
     const controller = new AbortController();
     stepController = controller;
-    const releaseFiles = context.temporaryFiles.retain();
+    const releaseFiles = context.temporaryFiles.retainFiles();
     void step(controller.signal)
       .catch(() => !controller.signal.aborted && reportFailure('unreadable'))
       .finally(() => {
@@ -61,7 +60,7 @@ export function createScanActions(
   }
 
   /** `baseState` is what the pages are appended to. It takes effect only if they have text. */
-  async function readPages(
+  async function runPageRecognition(
     sources: PageSource[],
     baseState: ImportState,
     signal: AbortSignal,
@@ -85,7 +84,7 @@ export function createScanActions(
     });
   }
 
-  function readDocument(
+  function runDocumentRecognition(
     document: PdfDocument,
     firstPageIndex: number,
     signal: AbortSignal,
@@ -95,25 +94,25 @@ export function createScanActions(
       pageNumber: firstPageIndex + offset + 1,
       loadImage: () => pdfRenderer.renderPage(document, firstPageIndex + offset),
     }));
-    return readPages(sources, store.getState(), signal);
+    return runPageRecognition(sources, store.getState(), signal);
   }
 
   async function pickDocument(signal: AbortSignal): Promise<void> {
     const result = await pdfRenderer.pickDocument();
     if (signal.aborted) return;
-    if (result.kind === 'cancelled') return cancelStep();
+    if (result.kind === 'canceled') return cancelStep();
     if (result.kind !== 'picked') return reportFailure(result.kind);
     if (result.document.pageCount <= MAXIMUM_PAGE_COUNT)
-      return readDocument(result.document, 0, signal);
+      return runDocumentRecognition(result.document, 0, signal);
     store.setState({ phase: { kind: 'choosingPages', document: result.document } });
   }
 
   async function pickImage(previousPhase: ImportPhase, signal: AbortSignal): Promise<void> {
     const result = await imageSource.pickImage(source === 'camera' ? 'camera' : 'photo');
     if (signal.aborted) return;
-    if (result.kind === 'cancelled' && previousPhase.kind === 'cropping')
+    if (result.kind === 'canceled' && previousPhase.kind === 'cropping')
       return store.setState({ phase: previousPhase });
-    if (result.kind === 'cancelled') return cancelStep();
+    if (result.kind === 'canceled') return cancelStep();
     if (result.kind === 'permissionDenied') return reportFailure(result.kind);
     store.setState({ phase: { kind: 'cropping', image: result.image } });
   }
@@ -127,14 +126,18 @@ export function createScanActions(
         return source === 'pdf' ? pickDocument(signal) : pickImage(phase, signal);
       }),
     recognizeDocument: (document, firstPageIndex) =>
-      runStep((signal) => readDocument(document, firstPageIndex, signal)),
+      runStep((signal) => runDocumentRecognition(document, firstPageIndex, signal)),
     recognizePhoto: (image, edit) =>
       runStep((signal) => {
         const state = store.getState();
         const isUnchanged = edit.crop === null && edit.rotationDegrees === 0;
         const loadImage = (): Promise<ImageFile> =>
           isUnchanged ? Promise.resolve(image) : imageSource.editImage(image, edit);
-        return readPages([{ pageNumber: state.pages.length + 1, loadImage }], state, signal);
+        return runPageRecognition(
+          [{ pageNumber: state.pages.length + 1, loadImage }],
+          state,
+          signal,
+        );
       }),
     recognizeAgain: (pages, language) =>
       runStep((signal) => {
@@ -142,7 +145,7 @@ export function createScanActions(
           pageNumber: index + 1,
           loadImage: () => Promise.resolve(page),
         }));
-        return readPages(sources, clearPages(store.getState(), language), signal);
+        return runPageRecognition(sources, clearPages(store.getState(), language), signal);
       }),
   };
 }

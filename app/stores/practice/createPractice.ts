@@ -28,7 +28,7 @@ export function createPractice(context: AppContext, passage: Passage): Practice 
   let releaseFiles: (() => void) | undefined;
   store.subscribe(({ phase }) => {
     if (isInSession(phase) && phase.kind !== 'completed') {
-      releaseFiles ??= context.temporaryFiles.retain();
+      releaseFiles ??= context.temporaryFiles.retainFiles();
     } else {
       releaseFiles?.();
       releaseFiles = undefined;

@@ -47,7 +47,7 @@ interface ReadingDependencies {
 export function createReadingActions(dependencies: ReadingDependencies): ReadingActions {
   const { context, passage, tokenizedText, store, voice } = dependencies;
   let readingController: AbortController | undefined;
-  let hasLeft = false;
+  let hasLeftScreen = false;
 
   function handleEvent(event: ReadingEvent): void {
     switch (event.type) {
@@ -76,7 +76,7 @@ export function createReadingActions(dependencies: ReadingDependencies): Reading
     } catch {
       // After leaving, nobody can retry. The next launch completes the session from its checkpoint.
       store.setState(
-        hasLeft ? IDLE_STATE : { phase: { kind: 'saveFailed', reading, wasInterrupted } },
+        hasLeftScreen ? IDLE_STATE : { phase: { kind: 'saveFailed', reading, wasInterrupted } },
       );
     }
   }
@@ -86,7 +86,7 @@ export function createReadingActions(dependencies: ReadingDependencies): Reading
     voice.pausePlayback();
     const controller = new AbortController();
     readingController = controller;
-    hasLeft = false;
+    hasLeftScreen = false;
     store.setState({
       ...IDLE_STATE,
       phase: { kind: 'starting' },
@@ -126,7 +126,7 @@ export function createReadingActions(dependencies: ReadingDependencies): Reading
   }
 
   function leaveReading(): void {
-    hasLeft = true;
+    hasLeftScreen = true;
     const { phase } = store.getState();
     if (phase.kind !== 'saveFailed') return stopReading();
     store.setState(IDLE_STATE);

@@ -10,7 +10,7 @@ export interface ReadingLog {
   /** Records that speech was recognised, and which tokens it turned correct. */
   recordSpeech: (correctTokenIndexes: readonly number[]) => void;
   /** Stops the checkpoints. Returns null if no token is correct. */
-  close: (endDate: Date) => SessionCheckpoint | null;
+  closeLog: (endDate: Date) => SessionCheckpoint | null;
 }
 
 /** Keeps a reading's times, and stores checkpoints from which a crash can be recovered. */
@@ -46,7 +46,7 @@ export function createReadingLog(
       for (const tokenIndex of correctTokenIndexes)
         matchTimes.set(tokenIndex, now - header.startedAt);
     },
-    close: (endDate) => {
+    closeLog: (endDate) => {
       clearTimeout(checkpointTimer);
       return matchTimes.size > 0 ? createCheckpoint(endDate) : null;
     },

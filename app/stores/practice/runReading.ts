@@ -85,7 +85,7 @@ export async function runReading(
   });
   clearTimeout(autoStopTimer);
 
-  const checkpoint = log.close(stopDate ?? clock.getNow());
+  const checkpoint = log.closeLog(stopDate ?? clock.getNow());
   const { getHeardText } = matcher;
   return {
     reason,

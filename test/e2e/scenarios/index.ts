@@ -1,9 +1,10 @@
 import { showPasteStates, showScanFailures } from './importStates';
+import { showMissingFiles, showWeeklyLimit } from './limitStates';
 import { showReading, showScanning, showTabs } from './mainScreens';
 import { showExtremeText, showLanguages, showPracticeStates } from './practiceStates';
 import { showSettingsStates, showStartupFailure } from './settingsStates';
 
-// A scenario walks through the app and calls `capture(name)` in each state.
+// A scenario walks through the app and calls `captureState(name)` in each state.
 
 export const MAIN_SCENARIOS = [showTabs, showReading, showScanning, showExtremeText];
 
@@ -14,5 +15,7 @@ export const ALL_SCENARIOS = [
   showPracticeStates,
   showLanguages,
   showSettingsStates,
+  showWeeklyLimit,
+  showMissingFiles,
   showStartupFailure,
 ];

@@ -4,81 +4,81 @@ import {
   openApp,
   openPastedText,
   openTab,
-  press,
+  pressControl,
   sayWords,
   scrollToText,
   waitForText,
 } from '../previewActions';
 import { BRIDGE_PASSAGE, FIRST_WORDS, LATER_WORDS } from './passages';
 
-export async function showTabs(page, capture) {
+export async function showTabs(page, captureState) {
   await openApp(page, { hasSampleData: true });
   await waitForText(page, 'Keep going with');
-  await capture('my-texts');
+  await captureState('my-texts');
   await openTab(page, 'Library');
-  await capture('library');
+  await captureState('library');
   await openTab(page, 'Progress');
   await waitForText(page, 'Current streak');
-  await capture('progress');
+  await captureState('progress');
   await scrollToText(page, 'History');
-  await capture('history-locked');
+  await captureState('history-locked');
   await openTab(page, 'Settings');
-  await capture('settings');
-  await press(page, /^Readlark Premium/);
+  await captureState('settings');
+  await pressControl(page, /^Readlark Premium/);
   await waitForText(page, 'Yearly');
-  await capture('paywall');
-  await press(page, 'Buy');
+  await captureState('paywall');
+  await pressControl(page, 'Buy');
   await waitForText(page, 'You have Premium');
   await openTab(page, 'Progress');
   await scrollToText(page, 'Words to practise');
-  await capture('history-premium');
+  await captureState('history-premium');
 }
 
-export async function showReading(page, capture) {
+export async function showReading(page, captureState) {
   await openApp(page, { options: { reading: 'silent' } });
   await buyPremium(page);
   await openTab(page, 'My Texts');
   await openPastedText(page, BRIDGE_PASSAGE);
-  await press(page, 'Play');
+  await pressControl(page, 'Play');
   await findControl(page, /, being spoken$/).waitFor();
-  await capture('practice-playing');
-  await press(page, /^waves/);
+  await captureState('practice-playing');
+  await pressControl(page, /^waves/);
   await waitForText(page, 'A form of');
-  await capture('word-sheet');
-  await press(page, 'Close word');
-  await press(page, 'Read');
+  await captureState('word-sheet');
+  await pressControl(page, 'Close word');
+  await pressControl(page, 'Read');
   await sayWords(page, FIRST_WORDS);
-  await capture('practice-listening');
+  await captureState('practice-listening');
   await findControl(page, 'Hear the next word').waitFor();
-  await capture('practice-help');
+  await captureState('practice-help');
   await sayWords(page, LATER_WORDS);
   await waitForText(page, 'Your recording');
-  await capture('result-premium');
+  await captureState('result-premium');
   await scrollToText(page, 'By sentence');
-  await capture('result-report');
-  await press(page, 'Practise these');
+  await captureState('result-report');
+  await pressControl(page, 'Practise these');
   await waitForText(page, 'Word 1 of');
-  await capture('drill');
+  await captureState('drill');
 }
 
-export async function showScanning(page, capture) {
+export async function showScanning(page, captureState) {
   await openApp(page, { options: { reading: 'silent' } });
-  await capture('my-texts-empty');
-  await press(page, 'Add');
-  await capture('add-text');
-  await press(page, /^Camera,/);
+  await captureState('my-texts-empty');
+  await pressControl(page, 'Add');
+  await captureState('add-text');
+  await pressControl(page, /^Camera,/);
   await waitForText(page, 'Frame your page');
-  await capture('crop');
-  await press(page, 'Use this page');
-  await press(page, /^Answer the questions/, 'checkbox');
-  await capture('review-scan');
-  await press(page, 'Save');
-  await press(page, /^Text \d.*, English/);
-  await capture('overlay');
-  await press(page, 'Read');
+  await captureState('crop');
+  await pressControl(page, 'Use this page');
+  await pressControl(page, /^Answer the questions/, 'checkbox');
+  await captureState('review-scan');
+  await pressControl(page, 'Save');
+  await pressControl(page, /^Text \d.*, English/);
+  await captureState('overlay');
+  await pressControl(page, 'Read');
   await sayWords(page, 'the red');
-  await capture('overlay-listening');
+  await captureState('overlay-listening');
   await sayWords(page, 'kite');
   await findControl(page, 'Next sentence').waitFor();
-  await capture('result-sentence');
+  await captureState('result-sentence');
 }

@@ -2,7 +2,7 @@ import {
   openApp,
   openPastedText,
   openTab,
-  press,
+  pressControl,
   sayWords,
   setOptions,
   waitForText,
@@ -16,92 +16,92 @@ const NOTICE_OPTIONS = {
   'accent-fallback': { recognizer: 'fallbackAccent', voice: 'fallbackAccent' },
 };
 
-export async function showPracticeStates(page, capture) {
+export async function showPracticeStates(page, captureState) {
   await openApp(page, { options: { reading: 'silent' } });
   await openPastedText(page, BRIDGE_PASSAGE);
-  await capture('practice');
+  await captureState('practice');
   for (const [name, options] of Object.entries(NOTICE_OPTIONS)) {
     await setOptions(page, options);
-    await capture(name);
+    await captureState(name);
   }
   await setOptions(page, { recognizer: 'available', voice: 'withoutBoundaries' });
-  await press(page, 'Reading aids');
-  await press(page, 'Sentence focus', 'switch');
-  await capture('reading-aids');
-  await press(page, 'Close reading aids');
-  await press(page, 'Play');
-  await capture('practice-sentence-highlight');
-  await press(page, 'Read');
-  await press(page, 'Stop');
-  await capture('nothing-heard');
-  await press(page, 'Read');
+  await pressControl(page, 'Reading aids');
+  await pressControl(page, 'Sentence focus', 'switch');
+  await captureState('reading-aids');
+  await pressControl(page, 'Close reading aids');
+  await pressControl(page, 'Play');
+  await captureState('practice-sentence-highlight');
+  await pressControl(page, 'Read');
+  await pressControl(page, 'Stop');
+  await captureState('nothing-heard');
+  await pressControl(page, 'Read');
   await sayWords(page, FIRST_WORDS);
   await setOptions(page, { storage: 'full' });
-  await press(page, 'Stop');
-  await capture('save-failed');
+  await pressControl(page, 'Stop');
+  await captureState('save-failed');
   await setOptions(page, { storage: 'available' });
-  await press(page, 'Try again');
+  await pressControl(page, 'Try again');
   await waitForText(page, 'not reached');
-  await capture('result-free');
-  await press(page, 'Practise these');
+  await captureState('result-free');
+  await pressControl(page, 'Practise these');
   await waitForText(page, 'That sounded like');
-  await capture('drill-tip');
-  await press(page, 'Say it');
-  await capture('drill-listening');
+  await captureState('drill-tip');
+  await pressControl(page, 'Say it');
+  await captureState('drill-listening');
   await sayWords(page, 'through');
   await waitForText(page, 'You got it!');
-  await capture('drill-correct');
-  await press(page, 'Finish');
-  await capture('drill-summary');
-  await press(page, 'Done');
-  await press(page, /^Continue from here/);
-  await capture('practice-continued');
-  await press(page, 'Back');
+  await captureState('drill-correct');
+  await pressControl(page, 'Finish');
+  await captureState('drill-summary');
+  await pressControl(page, 'Done');
+  await pressControl(page, /^Continue from here/);
+  await captureState('practice-continued');
+  await pressControl(page, 'Back');
   await openTab(page, 'Progress');
   await waitForText(page, 'Current streak');
-  await capture('progress-one-session');
+  await captureState('progress-one-session');
 }
 
-export async function showExtremeText(page, capture) {
+export async function showExtremeText(page, captureState) {
   await openApp(page, { options: { reading: 'silent' } });
   await openPastedText(page, EXTREME_PASSAGE);
-  await capture('extreme-practice');
-  await press(page, /^pneumono/);
+  await captureState('extreme-practice');
+  await pressControl(page, /^pneumono/);
   await waitForText(page, 'Not in offline dictionary');
-  await capture('extreme-word-sheet');
-  await press(page, 'Close word');
-  await press(page, 'Read');
+  await captureState('extreme-word-sheet');
+  await pressControl(page, 'Close word');
+  await pressControl(page, 'Read');
   await sayWords(page, 'nobody says quickly really');
-  await press(page, 'Stop');
+  await pressControl(page, 'Stop');
   await waitForText(page, 'Missed words');
-  await capture('extreme-result');
-  await press(page, 'Practise these');
-  await capture('extreme-drill');
-  await press(page, 'Back');
-  await press(page, 'Done');
-  await capture('extreme-my-texts');
+  await captureState('extreme-result');
+  await pressControl(page, 'Practise these');
+  await captureState('extreme-drill');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Done');
+  await captureState('extreme-my-texts');
 }
 
-export async function showLanguages(page, capture) {
+export async function showLanguages(page, captureState) {
   await openApp(page, { options: { reading: 'withMistakes' } });
   await openTab(page, 'Library');
   const languages = ['English', 'Chinese', 'Japanese', 'Korean', 'Spanish', 'French'];
   for (const [index, language] of languages.slice(1).entries()) {
-    await press(page, languages[index]);
-    await press(page, language, 'radio');
-    await capture(`library-${language}`);
-    await press(page, /, \d+ (words|characters)/);
-    await press(page, 'Read');
+    await pressControl(page, languages[index]);
+    await pressControl(page, language, 'radio');
+    await captureState(`library-${language}`);
+    await pressControl(page, /, \d+ (words|characters)/);
+    await pressControl(page, 'Read');
     await waitForText(page, /Listening · (9|1\d) of/);
     await setOptions(page, { reading: 'silent' });
-    await capture(`practice-${language}`);
+    await captureState(`practice-${language}`);
     await page
       .getByRole('button', { name: /, correct$/ })
       .nth(3)
       .click();
-    await capture(`word-sheet-${language}`);
-    await press(page, 'Close word');
-    await press(page, 'Back');
+    await captureState(`word-sheet-${language}`);
+    await pressControl(page, 'Close word');
+    await pressControl(page, 'Back');
     await setOptions(page, { reading: 'withMistakes' });
   }
 }

@@ -1,37 +1,37 @@
-import { openApp, openTab, press, setOptions, waitForText } from '../previewActions';
+import { openApp, openTab, pressControl, setOptions, waitForText } from '../previewActions';
 
-export async function showSettingsStates(page, capture) {
+export async function showSettingsStates(page, captureState) {
   await openApp(page, { options: { billing: 'unreachable' } });
   await openTab(page, 'Progress');
-  await capture('progress-empty');
+  await captureState('progress-empty');
   await openTab(page, 'Settings');
-  await press(page, /^Readlark Premium/);
+  await pressControl(page, /^Readlark Premium/);
   await waitForText(page, 'Connect to buy');
-  await capture('paywall-offline');
+  await captureState('paywall-offline');
   await setOptions(page, { billing: 'refuse' });
-  await press(page, 'Retry');
-  await press(page, 'Buy');
-  await capture('paywall-declined');
+  await pressControl(page, 'Retry');
+  await pressControl(page, 'Buy');
+  await captureState('paywall-declined');
   await setOptions(page, { billing: 'slow' });
-  await press(page, 'Restore');
-  await capture('paywall-slow');
+  await pressControl(page, 'Restore');
+  await captureState('paywall-slow');
   await waitForText(page, 'no Premium purchase');
-  await capture('paywall-nothing-to-restore');
-  await press(page, 'Close');
-  await press(page, 'About Readlark');
-  await capture('about');
-  await press(page, 'Credits and licences');
-  await capture('credits');
-  await press(page, 'Back');
-  await press(page, 'Back');
-  await press(page, 'Delete all data');
-  await capture('delete-all');
-  await press(page, 'Delete everything');
+  await captureState('paywall-nothing-to-restore');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'About Readlark');
+  await captureState('about');
+  await pressControl(page, 'Credits and licences');
+  await captureState('credits');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Delete all data');
+  await captureState('delete-all');
+  await pressControl(page, 'Delete everything');
   await waitForText(page, 'has been deleted');
-  await capture('settings-end');
+  await captureState('settings-end');
 }
 
-export async function showStartupFailure(page, capture) {
+export async function showStartupFailure(page, captureState) {
   await page.addInitScript(() => {
     const { getItem } = Storage.prototype;
     Storage.prototype.getItem = function readItem(key) {
@@ -41,5 +41,5 @@ export async function showStartupFailure(page, capture) {
   });
   await page.goto('/?app');
   await page.getByText('Readlark could not start').waitFor({ timeout: 120_000 });
-  await capture('startup-failure');
+  await captureState('startup-failure');
 }

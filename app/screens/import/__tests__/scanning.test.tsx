@@ -63,7 +63,7 @@ test('offers Paste when the camera is denied', async () => {
 });
 
 test.each(['Camera', 'PDF'])('returns to the sources when %s is cancelled', async (source) => {
-  device.imageSource.outcome = device.pdfRenderer.outcome = 'cancelled';
+  device.imageSource.outcome = device.pdfRenderer.outcome = 'canceled';
 
   await chooseSource(source);
 
@@ -73,7 +73,7 @@ test.each(['Camera', 'PDF'])('returns to the sources when %s is cancelled', asyn
 
 test('keeps the photo when choosing another one is cancelled', async () => {
   await chooseSource('Camera');
-  device.imageSource.outcome = 'cancelled';
+  device.imageSource.outcome = 'canceled';
 
   await pressControl('Choose another photo');
 
@@ -82,7 +82,7 @@ test('keeps the photo when choosing another one is cancelled', async () => {
 
 test('keeps the draft when adding a page is cancelled', async () => {
   await scanPage();
-  device.imageSource.outcome = 'cancelled';
+  device.imageSource.outcome = 'canceled';
 
   await pressControl('Add another page');
 

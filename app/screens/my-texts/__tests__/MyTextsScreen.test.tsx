@@ -54,7 +54,7 @@ test('shows the last score, not the best', async () => {
 test('offers the newest text on the resume card', async () => {
   await renderList();
 
-  expect(screen.getByText(/Keep going with\s+Moon poem/)).toBeOnTheScreen();
+  expect(screen.getByText(/Start reading\s+Moon poem/)).toBeOnTheScreen();
 });
 
 test('resumes an older text that was read more recently', async () => {

@@ -71,6 +71,25 @@ describe('Photo Overlay', () => {
     expect(screen.queryByRole('button', { name: 'Next sentence' })).toBeNull();
   });
 
+  test('reopens on the sentence after the one that was read last', async () => {
+    const device = await openPhotoPassage([FIRST_PAGE]);
+    await readAloud(device, 'the cat sat');
+    await pressControl('Done');
+
+    await pressControl(/^Text 13 Jan 2027,/);
+
+    expect(await screen.findByText(/Sentence 2 of 2/)).toBeOnTheScreen();
+  });
+
+  test('does not offer to continue the whole page from a sentence', async () => {
+    const device = await openPhotoPassage(['The small cat sat down on the mat. A dog ran.']);
+
+    await readAloud(device, 'the small');
+
+    expect(getAccuracyHeading('25.0%')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Continue from here/ })).toBeNull();
+  });
+
   test('stays on the page when its last word turns green', async () => {
     const device = await openPhotoPassage([FIRST_PAGE, SECOND_PAGE]);
     await pressControl('A dog ran home.');

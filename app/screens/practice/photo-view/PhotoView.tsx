@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { PageSwitcher } from '../../../components/PageSwitcher';
-import { Column, CONTENT_COLUMN, SPACING } from '../../../design-system';
-import { findRangeFrom } from '../../../domain/text/ranges';
+import { AppText, Column, CONTENT_COLUMN, SPACING } from '../../../design-system';
+import { findRangeFrom, sliceText } from '../../../domain/text/ranges';
 import { useAppContext } from '../../../stores/AppContext';
 import type { Practice } from '../../../stores/practice/createPractice';
 import { getCurrentToken, isInSession } from '../../../stores/practice/practiceState';
@@ -46,6 +46,9 @@ export function PhotoView({
     [tokenizedText, boxes, pageIndex],
   );
   const image = passage.images[pageIndex];
+  // A sentence that was typed in Review is not on the page.
+  const hasBox = boxes.sentenceBoxes.some((box) => box.sentenceIndex === selectedIndex);
+  const sentenceWithoutBox = hasBox ? undefined : tokenizedText.sentences[selectedIndex];
 
   function playSentence(sentenceIndex: number): void {
     if (isReading) return;
@@ -76,6 +79,11 @@ export function PhotoView({
             />
           ))}
         </ZoomableImage>
+      )}
+      {sentenceWithoutBox && (
+        <AppText variant="lead" numberOfLines={4} isCentered>
+          {sliceText(passage.text, sentenceWithoutBox)}
+        </AppText>
       )}
       <PageSwitcher
         caption={`Sentence ${selectedIndex + 1} of ${tokenizedText.sentences.length} · Pinch to zoom`}

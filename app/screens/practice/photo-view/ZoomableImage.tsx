@@ -3,7 +3,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { fitImage, useLayoutSize } from '../../../components/boxLayout';
+import { fitImage } from '../../../components/boxLayout';
+import { useLayoutSize } from '../../../components/useLayoutSize';
 import { DURATION_MS, RADIUS } from '../../../design-system';
 import type { ImageFile } from '../../../services/image-source/ImageSource';
 import { NO_ZOOM, panZoom, scaleZoom } from './zoom';

@@ -1,6 +1,6 @@
 import type { PassageBoxes } from '../../../domain/passages/passage';
 import type { SentenceBox, WordBox } from '../../../domain/scanning/types';
-import { findRangeFrom } from '../../../domain/text/ranges';
+import { findRangeFrom, hasOverlap } from '../../../domain/text/ranges';
 import type { Sentence, Token, TokenizedText } from '../../../domain/text/types';
 
 /** The part of a sentence that is printed on one page. */
@@ -26,7 +26,8 @@ export function getPageSentences(
   for (const box of boxes.wordBoxes) {
     const token =
       box.imageIndex === imageIndex ? findRangeFrom(passage.tokens, box.charStart) : undefined;
-    if (token) pageSentences[token.sentenceIndex]?.words.push({ token, box });
+    if (token && hasOverlap(token, box))
+      pageSentences[token.sentenceIndex]?.words.push({ token, box });
   }
   return pageSentences.filter(({ lineBoxes }) => lineBoxes.length > 0);
 }

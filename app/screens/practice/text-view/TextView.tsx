@@ -23,7 +23,7 @@ export function TextView({
   const colors = useColors();
   const { settings } = useSettings();
   const blocks = useMemo(() => getDisplayBlocks(passage), [passage]);
-  const { listRef, viewportRef, revealView } = useAutoScroll(practice, blocks);
+  const { listRef, viewportRef, scrollToView } = useAutoScroll(practice, blocks);
   const options = useMemo<TextViewOptions>(() => {
     const styles = getPassageStyles(passage.language, settings, colors);
     const { hasSentenceFocus } = settings;
@@ -34,9 +34,9 @@ export function TextView({
       wordActions,
       styles,
       hasSentenceFocus,
-      revealView,
+      scrollToView,
     };
-  }, [practice, passage, target, annotations, wordActions, settings, colors, revealView]);
+  }, [practice, passage, target, annotations, wordActions, settings, colors, scrollToView]);
   const firstBlockIndex = blocks.findIndex((block) => containsToken(block, target.tokenStart));
 
   return (

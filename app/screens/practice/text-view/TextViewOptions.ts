@@ -15,5 +15,5 @@ export interface TextViewOptions {
   styles: PassageStyles;
   hasSentenceFocus: boolean;
   /** Scrolls until `view` is visible. */
-  revealView: (view: View) => void;
+  scrollToView: (view: View) => void;
 }

@@ -21,13 +21,13 @@ interface TokenViewProps {
 // A word is a view of its own, because nested text on a phone ignores padding and rounded corners.
 export function TokenView(props: TokenViewProps): ReactElement {
   const { token, text, mark, isCurrent, isDimmed, options } = props;
-  const { styles, wordActions, revealView } = options;
+  const { styles, wordActions, scrollToView } = options;
   const { accentText } = useColors();
   const viewRef = useRef<View>(null);
 
   useEffect(() => {
-    if (isCurrent && viewRef.current) revealView(viewRef.current);
-  }, [isCurrent, revealView]);
+    if (isCurrent && viewRef.current) scrollToView(viewRef.current);
+  }, [isCurrent, scrollToView]);
 
   return (
     <Pressable

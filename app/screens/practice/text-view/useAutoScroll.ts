@@ -12,7 +12,7 @@ import { getScrollDistance } from './getScrollDistance';
 interface AutoScroll {
   listRef: RefObject<FlashListRef<DisplayBlock> | null>;
   viewportRef: RefObject<View | null>;
-  revealView: (view: View) => void;
+  scrollToView: (view: View) => void;
 }
 
 /** Keeps the current word in view. A word asks for that itself once its block is mounted. */
@@ -36,7 +36,7 @@ export function useAutoScroll(practice: Practice, blocks: readonly DisplayBlock[
     [practice, blocks],
   );
 
-  const revealView = useCallback(
+  const scrollToView = useCallback(
     (view: View) => {
       viewportRef.current?.measureInWindow((_x, viewportY, _width, viewportHeight) => {
         view.measureInWindow((_wordX, y, _wordWidth, height) => {
@@ -56,5 +56,5 @@ export function useAutoScroll(practice: Practice, blocks: readonly DisplayBlock[
     [isAnimated],
   );
 
-  return { listRef, viewportRef, revealView };
+  return { listRef, viewportRef, scrollToView };
 }

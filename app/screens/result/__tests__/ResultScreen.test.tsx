@@ -42,7 +42,7 @@ test('shows a free user the figures and missed words, but no report', async () =
   await finishReading();
 
   expect(getAccuracyHeading('50.0%')).toBeOnTheScreen();
-  for (const text of ['You have made a start!', '25', '0:12', 'mat', '4 words not reached'])
+  for (const text of ['Good start!', '25', '0:12', 'mat', '4 words not reached'])
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.queryByText('By sentence')).toBeNull();
   expect(screen.getByRole('button', { name: /^Get the full report/ })).toBeOnTheScreen();
@@ -111,6 +111,24 @@ describe('Continue from here', () => {
       { tokenStart: 0, tokenEnd: 10, accuracy: 50, allowanceWeek: '2027-01-11' },
       { tokenStart: 6, tokenEnd: 10, accuracy: 75, allowanceWeek: '2027-01-11' },
     ]);
+  });
+
+  test('says where to start', async () => {
+    await finishReading();
+
+    await pressControl(/^Continue from here/);
+
+    expect(await screen.findByText('Start at “The dog ran…”')).toBeOnTheScreen();
+  });
+
+  test('can return to the top of the passage', async () => {
+    await finishReading();
+    await pressControl(/^Continue from here/);
+
+    await pressControl('Start from the top');
+    await pressControl('Read');
+
+    expect(screen.getByText('Listening · 0 of 10 words')).toBeOnTheScreen();
   });
 
   test('is not compared with a reading of the whole passage', async () => {

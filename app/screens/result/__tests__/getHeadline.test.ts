@@ -8,8 +8,8 @@ test.each([
   [70, 'Most words right!'],
   [69.9, 'More than half. Keep going!'],
   [50.1, 'More than half. Keep going!'],
-  [50, 'You have made a start!'],
-  [0.1, 'You have made a start!'],
+  [50, 'Good start!'],
+  [0.1, 'Good start!'],
 ])('describes a first reading of %d%% as "%s"', (accuracy, headline) => {
   expect(getHeadline({ ...FIRST_READING, accuracy })).toBe(headline);
 });
@@ -30,12 +30,12 @@ test.each([
 test('praises an unfinished reading without a missed word', () => {
   const facts = { ...FIRST_READING, accuracy: 20, missedCount: 0, unreachedCount: 8 };
 
-  expect(getHeadline(facts)).toBe('No slips so far!');
+  expect(getHeadline(facts)).toBe('No mistakes so far!');
 });
 
 test.each([
   [29.9, 'Your best yet!'],
-  [30, 'You have made a start!'],
+  [30, 'Good start!'],
 ])('describes 30%% after a best of %d%% as "%s"', (bestAccuracy, headline) => {
   expect(getHeadline({ ...FIRST_READING, accuracy: 30, bestAccuracy })).toBe(headline);
 });

@@ -91,7 +91,7 @@ describe('pickImage', () => {
   test('reports a cancelled pick', async () => {
     ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
-    expect(await imageSource.pickImage('photo')).toEqual({ kind: 'cancelled' });
+    expect(await imageSource.pickImage('photo')).toEqual({ kind: 'canceled' });
   });
 
   test('releases every bitmap', async () => {

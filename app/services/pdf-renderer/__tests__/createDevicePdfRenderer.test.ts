@@ -37,7 +37,7 @@ test('returns the cached copy and its page count without rendering a page', asyn
 test('reports a cancelled pick', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await pdfRenderer.pickDocument()).toEqual({ kind: 'cancelled' });
+  expect(await pdfRenderer.pickDocument()).toEqual({ kind: 'canceled' });
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import type { Accent } from '../text/language';
 import type { WordClass } from './predictWordClass';
 import type { ShardedTable } from './shardedTable';
-import type { PronunciationTable, RubyAnnotation, WordLookup } from './types';
+import type { PronunciationTable, RubyAnnotation, WordContext, WordLookup } from './types';
 
 export interface AssetReader {
   /** Reads and parses a whole asset, without caching it. */
@@ -16,6 +16,7 @@ export interface LookupOptions {
   annotations: readonly RubyAnnotation[];
   /** The class that the preceding words call for, if any. */
   wordClass: WordClass | null;
+  context?: WordContext;
 }
 
 /** The run-time half of one language. Its assets come from the builder in scripts/dictionary. */

@@ -28,11 +28,12 @@ function getSentenceExcerpt(passage: TokenizedText, word: CharRange): string {
   });
 }
 
+/** A dropped token adds nothing, so the result is null only if none was correct or heard. */
 function getHeardWord(results: readonly WordResult[]): string | null {
-  if (results.every((result) => result.heardText === null)) return null;
-  return results
+  const heardWord = results
     .map((result) => (result.status === 'correct' ? result.text : (result.heardText ?? '')))
     .join('');
+  return heardWord === '' ? null : heardWord;
 }
 
 /**

@@ -1,4 +1,6 @@
+import { findListMarkers } from './findListMarkers';
 import type { Language } from './language';
+import { containsCharIndex } from './ranges';
 
 const EMOJI = String.raw`[\p{Extended_Pictographic}\p{Emoji_Modifier}\u200d\ufe0f]`;
 /** Closing quotation marks and emoji belong to the sentence before them. */
@@ -69,14 +71,15 @@ function isSentenceEnd(text: string, match: RegExpExecArray, language: Language)
   if (terminator !== '.') return /^[。｡]/.test(terminator) || !LOWER_CASE_PATTERN.test(nextWord);
 
   const preceding = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
-  const isListNumber = /(?:^|\n)\d{1,2}$/.test(preceding);
   const word = LAST_WORD_PATTERN.exec(preceding)?.[0] ?? '';
-  return !isListNumber && !isAbbreviation(word, nextWord, language);
+  return !isAbbreviation(word, nextWord, language);
 }
 
 /** Returns the offset that follows each sentence of `text`. A line break always ends a sentence. */
 export function findSentenceEnds(text: string, language: Language): number[] {
+  const markers = findListMarkers(text);
   const sentenceEnds = Array.from(text.matchAll(TERMINATOR_PATTERN))
+    .filter((match) => !containsCharIndex(markers, match.index))
     .filter((match) => isSentenceEnd(text, match, language))
     .map((match) => match.index + match[0].length);
   return [...sentenceEnds, text.length];

@@ -6,7 +6,8 @@ const INTERNAL_SEPARATOR = String.raw`['’‘ʼ](?=\p{L})|(?<=\d)[.,:](?=\d)|(?
 
 function createWordSource(letterPrefix: string): string {
   const run = String.raw`${letterPrefix}[\p{L}\p{N}](?:${letterPrefix}[\p{L}\p{N}\p{M}])*`;
-  return `${run}(?:(?:${INTERNAL_SEPARATOR})${run})*`;
+  // A circled list number is often printed with no space before its word.
+  return `[①-⑳]|${run}(?:(?:${INTERNAL_SEPARATOR})${run})*`;
 }
 
 const WORD_PATTERN = new RegExp(createWordSource(''), 'gu');

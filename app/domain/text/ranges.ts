@@ -16,6 +16,11 @@ export function getTokens(passage: TokenizedText, range: TokenRange): Token[] {
   return passage.tokens.slice(range.tokenStart, range.tokenEnd);
 }
 
+/** Returns whether one of the sorted `ranges` contains `charIndex`. */
+export function containsCharIndex(ranges: readonly CharRange[], charIndex: number): boolean {
+  return (findRangeFrom(ranges, charIndex)?.charStart ?? Infinity) <= charIndex;
+}
+
 /** Returns the first of the sorted `ranges` that ends after `charIndex`. */
 export function findRangeFrom<Range extends CharRange>(
   ranges: readonly Range[],

@@ -1,7 +1,9 @@
+import { findListMarkers } from './findListMarkers';
 import { findSentenceEnds } from './findSentenceEnds';
 import { findTokenRanges } from './findTokenRanges';
 import type { Language } from './language';
 import { normalizeToken } from './normalizeToken';
+import { containsCharIndex } from './ranges';
 import type { CharRange, Sentence, Token, TokenizedText } from './types';
 
 function trimRange(text: string, charStart: number, charEnd: number): CharRange {
@@ -12,9 +14,15 @@ function trimRange(text: string, charStart: number, charEnd: number): CharRange 
   };
 }
 
-/** Splits `text` into tokens and sentences, whose character ranges index `text` itself. */
+/**
+ * Splits `text` into tokens and sentences, whose character ranges index `text` itself. A list
+ * marker is part of its sentence, but is no token.
+ */
 export function tokenizeText(text: string, language: Language): TokenizedText {
-  const tokenRanges = findTokenRanges(text, language);
+  const markers = findListMarkers(text);
+  const tokenRanges = findTokenRanges(text, language).filter(
+    ({ charStart }) => !containsCharIndex(markers, charStart),
+  );
   const tokens: Token[] = [];
   const sentences: Sentence[] = [];
   let sentenceStart = 0;

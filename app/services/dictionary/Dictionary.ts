@@ -7,6 +7,7 @@ export interface Dictionary {
    * `word` is a printed form, as delimited by `findWordRange`. With `context`, a Chinese or
    * Japanese word has the reading that `segmentWords` gives it there, and that entry comes first.
    * In English, Spanish and French, the preceding words choose between a verb and a noun.
+   * An integer in digits has one `number` entry, whose definition gives it in words.
    */
   lookUpWord: (
     word: string,

@@ -1,11 +1,12 @@
 import { findWordAnnotations } from '../../domain/dictionary/findWordAnnotations';
 import type { AssetReader } from '../../domain/dictionary/LanguageDictionary';
 import { LANGUAGE_DICTIONARIES } from '../../domain/dictionary/languageDictionaries';
+import { lookUpInteger, spellOutInteger } from '../../domain/dictionary/lookUpInteger';
 import { normalizeSpelling } from '../../domain/dictionary/normalizeSpelling';
 import { predictWordClass } from '../../domain/dictionary/predictWordClass';
 import { findShardName, type ShardedTable } from '../../domain/dictionary/shardedTable';
-import type { PronunciationTable } from '../../domain/dictionary/types';
-import { isCharacterLanguage } from '../../domain/text/language';
+import type { PronunciationTable, WordLookup } from '../../domain/dictionary/types';
+import { type Accent, isCharacterLanguage, type Language } from '../../domain/text/language';
 import { createPromiseCache } from './createPromiseCache';
 import type { Dictionary } from './Dictionary';
 
@@ -43,8 +44,29 @@ export function createDictionary(readAsset: ReadAsset): Dictionary {
   const loadPronunciations: Dictionary['loadPronunciations'] = (language) =>
     getTable(language, () => LANGUAGE_DICTIONARIES[language].loadPronunciations(assets));
 
+  /** A number in words is rarely a Chinese or Japanese headword, so its reading is derived. */
+  async function lookUpNumberWord(
+    word: string,
+    language: Language,
+    accent: Accent,
+  ): Promise<WordLookup> {
+    const segments = isCharacterLanguage(language)
+      ? (await loadPronunciations(language)).segmentWords(word)
+      : [];
+    const annotations = segments.flatMap((segment) => segment.annotations);
+    return LANGUAGE_DICTIONARIES[language].lookUpWord(word, assets, {
+      accent,
+      annotations,
+      wordClass: null,
+    });
+  }
+
   const lookUpWord: Dictionary['lookUpWord'] = async (printedWord, language, accent, context) => {
     const word = normalizeSpelling(printedWord);
+    const phrase = spellOutInteger(word, language, accent);
+    if (phrase) {
+      return lookUpInteger(word, phrase, (part) => lookUpNumberWord(part, language, accent));
+    }
     const annotations =
       context && isCharacterLanguage(language)
         ? findWordAnnotations(word, context, await loadPronunciations(language))
@@ -54,6 +76,7 @@ export function createDictionary(readAsset: ReadAsset): Dictionary {
       accent,
       annotations,
       wordClass,
+      context,
     });
   };
 

@@ -21,6 +21,25 @@ const IPA_OVERRIDES = parseWordTable(`
   into ˈɪntuː ˈɪntuː, gonna ˈɡɒnə ˈɡɑːnə, yeah jeə jæ, ms mɪz mɪz,
   museum mjuˈziːəm mjuˈziːəm, museums mjuˈziːəmz mjuˈziːəmz`);
 
+/**
+ * UK and US IPA where eSpeak or CMUdict stresses the wrong syllable. Each errs where the other is
+ * right (eSpeak in "interrupt", CMUdict in "unite"), so neither can correct the other by rule.
+ */
+const STRESS_OVERRIDES = parseWordTable(`
+  kangaroo ˌkæŋɡəˈruː, kangaroos ˌkæŋɡəˈruːz, downstairs ˌdaʊnˈsteəz, whomever huːmˈevə,
+  whereas ˌweərˈæz, whereby weəˈbaɪ, wherein weərˈɪn, whereupon ˌweərəˈpɒn, alongside əˌlɒŋˈsaɪd,
+  hooray huˈreɪ, halfway ˌhɑːfˈweɪ, dunno dəˈnəʊ, multiply ˈmʌltɪplaɪ, multiplies ˈmʌltɪplaɪz,
+  multiplied ˈmʌltɪplaɪd, multiplying ˈmʌltɪplaɪɪŋ, interrupt ˌɪntəˈrʌpt, interrupts ˌɪntəˈrʌpts,
+  interrupted ˌɪntəˈrʌptɪd, interrupting ˌɪntəˈrʌptɪŋ, chlorophyll ˈklɒrəfɪl,
+  unite juˈnaɪt juˈnaɪt, indoors ˌɪnˈdɔːz ˌɪnˈdɔːrz, midday ˌmɪdˈdeɪ ˌmɪdˈdeɪ,
+  email ˈiːmeɪl ˈiːmeɪl, emails ˈiːmeɪlz ˈiːmeɪlz, baseball ˈbeɪsbɔːl ˈbeɪsbɔːl,
+  goodnight ɡʊdˈnaɪt ɡʊdˈnaɪt, overcome ˌəʊvəˈkʌm ˌoʊvərˈkʌm, everyday ˈevrideɪ ˈevrideɪ,
+  superhero ˈsuːpəhɪərəʊ ˈsuːpərhɪroʊ`);
+
+const TEEN_PATTERN = /^(?:thir|four|fif|six|seven|eigh|nine)teen(?:th)?s?$/;
+
+const COMPOUND_NUMBER_PATTERN = /^((?:twen|thir|for|fif|six|seven|eigh|nine)ty)-(\w+)$/;
+
 /** These rules remove the regular differences between UK and US transcriptions. */
 const ACCENT_NEUTRALIZING_RULES: readonly Replacement[] = [
   [/[əo]ʊ/g, 'O'],
@@ -55,6 +74,27 @@ function shortenFinalVowel(word: string, ipa: string): string {
   return ipa.replace(/(?<=ˈ.*[aeiouæɑɒɔəɜɪʊʌ].*[^aeɔ])(?:iː|ɪ)(?=[zd]?$)/, 'i');
 }
 
+/** eSpeak gives "thirteen" the stress of "thirty". */
+function correctTeenStress(word: string, ipa: string): string {
+  return TEEN_PATTERN.test(word) ? ipa.replace(/^ˈ(.+)(?=tiːn)/, 'ˌ$1ˈ') : ipa;
+}
+
+/** Puts the primary stress on the second part: ˌtwentiˈwʌn. */
+function joinNumberIpas(tensIpa: string, unitIpa: string): string {
+  return tensIpa.replace('ˈ', 'ˌ') + (unitIpa.includes('ˈ') ? unitIpa : `ˈ${unitIpa}`);
+}
+
+/** Both sources misplace the stress or a vowel in "twenty-one", so it is built from its parts. */
+function correctCompoundNumbers({ uk, us }: EnglishTranscriptions): void {
+  for (const word of uk.keys()) {
+    const [, tens = '', unit = ''] = COMPOUND_NUMBER_PATTERN.exec(word) ?? [];
+    const [ukTens, ukUnit] = [uk.get(tens), uk.get(unit)];
+    const [usTens, usUnit] = [us.get(tens)?.[0], us.get(unit)?.[0]];
+    if (ukTens && ukUnit) uk.set(word, joinNumberIpas(ukTens, ukUnit));
+    if (usTens && usUnit) us.set(word, [joinNumberIpas(usTens, usUnit)]);
+  }
+}
+
 /** Transcribes `words` in both accents. The US result also has every word of `cmuDictionary`. */
 export async function transcribeEnglish(
   words: readonly string[],
@@ -70,8 +110,8 @@ export async function transcribeEnglish(
 
   const transcriptions = { uk: new Map<string, string>(), us: new Map(cmuDictionary) };
   for (const [word, symbols] of ukSymbols) {
-    const [ukIpa = convertEspeakSymbols(symbols, 'uk'), ...usOverrides] =
-      IPA_OVERRIDES.get(word) ?? [];
+    const [ukIpa = correctTeenStress(word, convertEspeakSymbols(symbols, 'uk')), ...usOverrides] =
+      IPA_OVERRIDES.get(word) ?? STRESS_OVERRIDES.get(word) ?? [];
     const usIpas = findCmuIpas(word) ?? [convertEspeakSymbols(usSymbols.get(word) ?? [], 'us')];
     transcriptions.uk.set(word, shortenFinalVowel(word, ukIpa));
     transcriptions.us.set(
@@ -81,5 +121,6 @@ export async function transcribeEnglish(
       ),
     );
   }
+  correctCompoundNumbers(transcriptions);
   return transcriptions;
 }

@@ -120,3 +120,18 @@ test('the marked range is never empty and lies within the expected IPA', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+describe.each(ACCENTS)('numbers in %s English', (accent) => {
+  test.each([
+    ['thirteen', '30', 'teenEnding'],
+    ['14', '40', 'teenEnding'],
+    ['15', 'fifty', 'teenEnding'],
+    ['16', '60', 'teenEnding'],
+    ['17', '70', 'teenEnding'],
+    ['18', '80', 'teenEnding'],
+    ['19', '90', 'teenEnding'],
+    ['thirty', '13', 'tyEnding'],
+  ])('%s heard as %s has the tip %s', async (printedWord, heardWord, id) => {
+    expect(await compareWords(printedWord, heardWord, 'en', accent)).toMatchObject({ id });
+  });
+});

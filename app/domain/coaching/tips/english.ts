@@ -86,6 +86,18 @@ export const ENGLISH_TIPS: LanguageTips = {
       message: 'Stop after the marked sound. There is no extra t or d at the end.',
     },
     {
+      id: 'teenEnding',
+      contrast: /^iːn>i$/,
+      isWordFinal: true,
+      message: 'Make the end long and strong, and finish with n, as in “thir-TEEN”.',
+    },
+    {
+      id: 'tyEnding',
+      contrast: /^i>iːn$/,
+      isWordFinal: true,
+      message: 'Keep the end short and light, with no n, as in “THIR-ty”.',
+    },
+    {
       id: 'longE',
       contrast: /^iː?>ɪ$/,
       message: 'Smile and make the sound long: ee, as in “sheep”.',

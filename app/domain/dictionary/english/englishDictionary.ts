@@ -6,6 +6,7 @@ import type { AssetReader, LanguageDictionary } from '../LanguageDictionary';
 import { type FormLookup, lookUpCompound } from '../lookUpCompound';
 import { getPackedValue, type PackedMap } from '../packedMap';
 import { ENGLISH_SOUNDS_ASSET, ENGLISH_TABLES } from './englishTables';
+import { findHomographCue } from './findHomographCue';
 import { findHomographIpa } from './findHomographIpa';
 
 /** A possessive, a contraction or a regular plural: dog's, John'll, sycophants. */
@@ -46,14 +47,15 @@ function findSoundKeys(key: string, sounds: PackedMap): string[] {
 
 /** Accents are optional in English (café, naïve), so keys have none. */
 export const englishDictionary: LanguageDictionary = {
-  async lookUpWord(word, assets, { accent, wordClass }) {
-    const lookup = await lookUpCompound(word, wordClass, (key) =>
+  async lookUpWord(word, assets, { accent, wordClass, context }) {
+    const cue = context && findHomographCue(word, context);
+    const lookup = await lookUpCompound(word, wordClass ?? cue?.wordClass ?? null, (key) =>
       lookUpForm(normalizeToken(key), assets, accent),
     );
     const [firstEntry] = lookup.entries;
     return {
       ...lookup,
-      ipa: (firstEntry && findHomographIpa(word, firstEntry, accent)) ?? lookup.ipa,
+      ipa: (firstEntry && findHomographIpa(word, firstEntry, accent, cue?.ipa)) ?? lookup.ipa,
     };
   },
   async loadPronunciations(assets) {

@@ -7,7 +7,7 @@ import type { DictionaryEntry } from '../types';
 const HOMOGRAPHS = parseWordTable(`
   live lɪv laɪv, lives lɪvz laɪvz, use juːz juːs, uses ˈjuːzɪz ˈjuːsɪz, close kləʊz/kloʊz kləʊs/kloʊs,
   wind waɪnd wɪnd, winds waɪndz wɪndz, wound waʊnd wuːnd, tear teə/ter tɪə/tɪr, tears teəz/terz tɪəz/tɪrz,
-  dove dəʊv/doʊv dʌv, house haʊz haʊs, excuse ɪkˈskjuːz ɪkˈskjuːs, refuse rɪˈfjuːz ˈrefjuːs,
+  bow baʊ bəʊ/boʊ, bows baʊz bəʊz/boʊz, dove dəʊv/doʊv dʌv, house haʊz haʊs, excuse ɪkˈskjuːz ɪkˈskjuːs, refuse rɪˈfjuːz ˈrefjuːs,
   record rɪˈkɔːd/rɪˈkɔːrd ˈrekɔːd/ˈrekərd, records rɪˈkɔːdz/rɪˈkɔːrdz ˈrekɔːdz/ˈrekərdz,
   present prɪˈzent ˈprezənt, presents prɪˈzents ˈprezənts, produce prəˈdjuːs/prəˈduːs ˈprɒdjuːs/ˈproʊduːs,
   object əbˈdʒekt ˈɒbdʒɪkt/ˈɑːbdʒekt, objects əbˈdʒekts ˈɒbdʒɪkts/ˈɑːbdʒekts,
@@ -17,12 +17,13 @@ const HOMOGRAPHS = parseWordTable(`
   progress prəˈɡres ˈprəʊɡres/ˈprɑːɡres, contract kənˈtrækt ˈkɒntrækt/ˈkɑːntrækt,
   separate ˈsepəreɪt ˈseprət, estimate ˈestɪmeɪt ˈestɪmət`);
 
-/** Returns the IPA that `word` has as `entry`, if it depends on the part of speech. */
+/** Returns the IPA that `word` has as `entry`, if it is a homograph. `cueIpa` takes precedence. */
 export function findHomographIpa(
   word: string,
   entry: DictionaryEntry,
   accent: Accent,
+  cueIpa: string | undefined,
 ): string | undefined {
-  const ipas = HOMOGRAPHS.get(word.toLowerCase())?.[isVerb(entry) ? 0 : 1];
+  const ipas = cueIpa ?? HOMOGRAPHS.get(word.toLowerCase())?.[isVerb(entry) ? 0 : 1];
   return ipas?.split('/').at(accent === 'uk' ? 0 : -1);
 }

@@ -22,8 +22,12 @@ function findSoundKeys(key: string, sounds: PackedMap): string[] {
 }
 
 export const frenchDictionary: LanguageDictionary = {
-  lookUpWord: (word, assets, { wordClass }) =>
-    lookUpCompound(word, wordClass, (key) => lookUpFrenchForm(key, assets)),
+  async lookUpWord(word, assets, { wordClass }) {
+    const lookup = await lookUpCompound(word, wordClass, (key) => lookUpFrenchForm(key, assets));
+    // The t of "vingt" is sounded from 21 to 29, but not alone or in "quatre-vingt-deux".
+    if (!lookup.ipa || !/^vingt-/i.test(word)) return lookup;
+    return { ...lookup, ipa: lookup.ipa.replace(' ', 't ') };
+  },
   async loadPronunciations(assets) {
     const sounds = await assets.readJson<PackedMap>(FRENCH_SOUNDS_ASSET);
     return createSpacedPronunciations('fr', (key) => findSoundKeys(key, sounds));

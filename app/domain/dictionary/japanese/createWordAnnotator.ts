@@ -6,15 +6,23 @@ import type { MorphemeRole } from './japaneseAssets';
 import {
   convertDigitsToKanji,
   findLeadingNumber,
+  findNativeReading,
   getCountedNumberReadings,
   getNumberReading,
 } from './numberReadings';
 
-const TRAILING_DIGITS_PATTERN = /[\d０-９]+(?= ?$)/;
-const FIRST_OF_MONTH_PATTERN = /月[一1１]日$/;
+const TRAILING_DIGITS_PATTERN = /[\d０-９]+(?:[.,．][\d０-９]+)* ?$/;
+const FIRST_OF_MONTH_PATTERN = /月 ?[一1１] ?日$/;
+const FIRST_OF_MONTH_READING = 'ついたち';
 /** 何 is なん, not なに, before these sounds. */
 const NAN_READING_PATTERN = /^何[だでのとてな]/;
 const MAX_DIGIT_COUNT = 6;
+
+interface QuantityReading {
+  /** The start of the preceding digits, if `kana` covers them too: ひとり for 1人. */
+  charStart: number;
+  kana: string;
+}
 
 /** Returns a function that gives a word's morphemes their furigana. */
 export function createWordAnnotator(
@@ -34,9 +42,14 @@ export function createWordAnnotator(
   }
 
   /** Returns the reading of kanji numerals and their counter, or of a counter after digits. */
-  function getQuantityReading(text: string, charStart: number, last: Morpheme): string | null {
+  function getQuantityReading(
+    text: string,
+    charStart: number,
+    last: Morpheme,
+  ): QuantityReading | null {
     const number = findLeadingNumber(text.slice(charStart, last.charEnd));
-    if (charStart + number.length === last.charEnd) return getNumberReading(number);
+    if (charStart + number.length === last.charEnd)
+      return { charStart, kana: getNumberReading(number) };
     if (roles[last.contextId] !== 'counter' || charStart + number.length !== last.charStart) {
       return null;
     }
@@ -44,14 +57,21 @@ export function createWordAnnotator(
     const reading = spellInKana(text, last, annotateMorphemes(text, [last]));
 
     const precedingText = text.slice(Math.max(0, charStart - MAX_DIGIT_COUNT), charStart);
-    if (FIRST_OF_MONTH_PATTERN.test(precedingText + number + counter))
-      return number ? 'ついたち' : 'たち';
-    if (number) return getCountedNumberReadings(number, counter, reading).join('');
+    const isFirstOfMonth = FIRST_OF_MONTH_PATTERN.test(precedingText + number + counter);
+    if (number) {
+      const kana = getCountedNumberReadings(number, counter, reading).join('');
+      return { charStart, kana: isFirstOfMonth ? FIRST_OF_MONTH_READING : kana };
+    }
 
     const digits = TRAILING_DIGITS_PATTERN.exec(precedingText)?.[0];
-    return digits
-      ? getCountedNumberReadings(convertDigitsToKanji(digits), counter, reading)[1]
-      : null;
+    if (!digits) return null;
+    const numerals = convertDigitsToKanji(digits);
+    const nativeReading = isFirstOfMonth
+      ? FIRST_OF_MONTH_READING
+      : findNativeReading(numerals, counter, reading);
+    return nativeReading
+      ? { charStart: charStart - digits.length, kana: nativeReading }
+      : { charStart, kana: getCountedNumberReadings(numerals, counter, reading)[1] };
   }
 
   return (text, word) => {
@@ -72,8 +92,10 @@ export function createWordAnnotator(
     const role = roles[last.contextId];
     if (role !== 'counter' && role !== 'numeral') return segment;
     const reading = getQuantityReading(text, charStart, last);
-    const furigana = reading && extractFurigana(text.slice(charStart, last.charEnd), reading);
+    const furigana =
+      reading && extractFurigana(text.slice(reading.charStart, last.charEnd), reading.kana);
     if (furigana) {
+      segment.charStart = reading.charStart;
       segment.annotations = [];
       appendFurigana(segment.annotations, text, segment, furigana);
     }

@@ -7,7 +7,10 @@ import { findJapaneseEntries, type JapaneseMatch } from './findJapaneseEntries';
 import { spellInKana } from './furigana';
 import { convertToHiragana, isKanaText } from './kana';
 import { lookUpQuantity } from './lookUpQuantity';
+import { convertDigitsToKanji } from './numberReadings';
 
+/** Headwords have kanji numerals, so 1人 is looked up as 一人. */
+const COUNTED_DIGITS_PATTERN = /^\d{1,2} ?(?=[\p{Script=Han}つ])/u;
 const MAX_ENTRY_COUNT = 5;
 /** A match that ranks this far below the best one is a coincidence of spelling. */
 const MAX_RANK_GAP = 9000;
@@ -56,7 +59,7 @@ export async function lookUpJapaneseWord(
   assets: AssetReader,
   { annotations }: LookupOptions,
 ): Promise<WordLookup> {
-  const word = printedWord.normalize('NFKC');
+  const word = printedWord.normalize('NFKC').replace(COUNTED_DIGITS_PATTERN, convertDigitsToKanji);
   const kana = spellInKana(
     printedWord,
     { charStart: 0, charEnd: printedWord.length },

@@ -9,10 +9,10 @@ const KANJI_DIGITS = '〇一二三四五六七八九';
 const MULTIPLIERS = '百千万億兆';
 /** Native Japanese numbers. They apply only to the whole number: 一人, but not 十一人. */
 const NATIVE_READINGS = parsePairs(
-  '一人:ひと-り 二人:ふた-り 一つ:ひと-つ 二つ:ふた-つ 三つ:みっ-つ 四つ:よっ-つ 五つ:いつ-つ 六つ:むっ-つ ' +
-    '七つ:なな-つ 八つ:やっ-つ 九つ:ここの-つ 二日:ふつ-か 三日:みっ-か 四日:よっ-か 五日:いつ-か ' +
-    '六日:むい-か 七日:なの-か 八日:よう-か 九日:ここの-か 十日:とお-か 二十日:はつ-か ' +
-    '十四日:じゅうよっ-か 二十四日:にじゅうよっ-か ',
+  '一人:ひとり 二人:ふたり 一つ:ひとつ 二つ:ふたつ 三つ:みっつ 四つ:よっつ 五つ:いつつ 六つ:むっつ ' +
+    '七つ:ななつ 八つ:やっつ 九つ:ここのつ 二日:ふつか 三日:みっか 四日:よっか 五日:いつか ' +
+    '六日:むいか 七日:なのか 八日:ようか 九日:ここのか 十日:とおか 二十日:はつか ' +
+    '十四日:じゅうよっか 二十四日:にじゅうよっか 二十歳:はたち 二十才:はたち',
 );
 /** Counters that take ひと and ふた for one and two. */
 const NATIVE_COUNTER_PATTERN = /^(?:[晩粒口皿箱袋組束房株桁]|通り|切れ|回り)$/;
@@ -73,22 +73,30 @@ export function getNumberReading(number: string): string {
   return readings.join('');
 }
 
-/** Returns the readings of `number` and `counter` when spoken together: いっ and ぴき for 一匹. */
+/** Returns the reading of `number` with `counter` if it is a native one, such as ひとり. */
+export function findNativeReading(number: string, counter: string, reading: string): string | null {
+  const nativeNumeral = NATIVE_NUMERALS.get(number);
+  if (nativeNumeral && NATIVE_COUNTER_PATTERN.test(counter)) return nativeNumeral + reading;
+
+  const nativeReading = NATIVE_READINGS.get(number + counter.charAt(0));
+  const tail = /^(?:日間|日目|人目|人組|つ目)$/.test(counter)
+    ? reading.replace(/^(?:にち|にん|つ)/, '')
+    : '';
+  return nativeReading && (counter.length === 1 || tail) ? nativeReading + tail : null;
+}
+
+/**
+ * Returns the readings of `number` and `counter` when spoken together: いっ and ぴき for 一匹. A
+ * native reading is indivisible, so all of it is the number's.
+ */
 export function getCountedNumberReadings(
   number: string,
   counter: string,
   reading: string,
 ): ReadingPair {
-  const nativeNumeral = NATIVE_NUMERALS.get(number);
-  if (nativeNumeral && NATIVE_COUNTER_PATTERN.test(counter)) return [nativeNumeral, reading];
+  const nativeReading = findNativeReading(number, counter, reading);
+  if (nativeReading) return [nativeReading, ''];
 
-  const nativeReading = NATIVE_READINGS.get(number + counter.charAt(0));
-  const tail = /^(?:日間|日目|人目|つ目)$/.test(counter)
-    ? reading.replace(/^(?:にち|にん|つ)/, '')
-    : '';
-  if (nativeReading && (counter.length === 1 || tail)) {
-    return `${nativeReading}${tail}`.split('-') as ReadingPair;
-  }
   const numberReading = getNumberReading(number);
   const lastNumeral = number.slice(-1);
   const lastReading = NUMERAL_READINGS.get(lastNumeral) ?? '';
@@ -102,7 +110,8 @@ export function getCountedNumberReadings(
 
 /** Returns kanji numerals that affect a counter as `digits` do: only the last two must be exact. */
 export function convertDigitsToKanji(digits: string): string {
-  const value = Number(digits.normalize('NFKC'));
+  // The digits after a separator end a longer number: 1.5日 and 1,002人 have no native reading.
+  const value = Number(digits.normalize('NFKC').replace(/^.*[.,]/, '1000'));
   if (value === 0) return '零';
   const tensDigit = Math.floor(value / 10) % 10;
   const multiplier = value % 1000 === 0 ? '千' : '百';

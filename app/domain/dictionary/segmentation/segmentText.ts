@@ -28,7 +28,11 @@ export function segmentText(
     const charStart = match.index;
     appendOtherTokens(segments, text.slice(gapStart, charStart), gapStart);
     const charEnd = charStart + (match[1] ?? '').length;
-    for (const segment of segmentRun(text, { charStart, charEnd })) segments.push(segment);
+    for (const segment of segmentRun(text, { charStart, charEnd })) {
+      // A word that includes the digits before the run (1人) replaces their segment.
+      const digits = segment.charStart < charStart ? segments.pop() : undefined;
+      segments.push(digits ? { ...segment, charStart: digits.charStart } : segment);
+    }
 
     // A combining mark or variation selector belongs to the token that it follows.
     gapStart = charStart + match[0].length;

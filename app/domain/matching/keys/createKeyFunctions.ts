@@ -21,6 +21,10 @@ function getContext(text: string, { charStart, charEnd }: TextToken): TokenConte
   };
 }
 
+function hasDigit({ text }: TokenContext): boolean {
+  return /\d/.test(text);
+}
+
 /** Returns the number of tokens from `tokenIndex` that start before `charEnd`. */
 function countTokens(tokens: readonly TextToken[], tokenIndex: number, charEnd: number): number {
   let tokenCount = 1;
@@ -62,10 +66,8 @@ function createKeyFunction(
 
     const context = getContext(text, token);
     // Digits have keys only when spelled out, so that "1 5" does not concatenate to "15".
-    if (!/\d/.test(context.text)) {
-      addKey('spelling', getSpellingKey(context.text), 0);
-      for (const sound of getSounds(context, token)) addKey('sound', sound.key, sound.extraLength);
-    }
+    if (!hasDigit(context)) addKey('spelling', getSpellingKey(context.text), 0);
+    for (const sound of getSounds(context, token)) addKey('sound', sound.key, sound.extraLength);
     for (const form of getSpokenForms(rules, context)) {
       const words = form.words.match(WORD_PATTERN) ?? [];
       addKey('spelling', words.map(getSpellingKey).join(''), form.extraLength);
@@ -91,13 +93,19 @@ export function createKeyFunctions(
   );
   const findWord = createWordFinder(passage, pronunciations);
 
-  const getHeardSounds: SoundFunction = (context) =>
-    rules.getSoundsWithoutWord?.(context, lookUpSound) ??
-    lookUpSound(context.text).map((key) => ({ key, extraLength: 0 }));
+  const getHeardSounds: SoundFunction = (context) => {
+    if (hasDigit(context)) return [];
+    return (
+      rules.getSoundsWithoutWord?.(context, lookUpSound) ??
+      lookUpSound(context.text).map((key) => ({ key, extraLength: 0 }))
+    );
+  };
 
   const getPassageSounds: SoundFunction = (context, token) => {
     const word = rules.getSoundsInWord && findWord(token.charStart);
     if (!word || !rules.getSoundsInWord) return getHeardSounds(context, token);
+    // Digits have a sound only as part of a word with furigana: 2日間.
+    if (hasDigit(context) && !word.annotation) return [];
     return rules.getSoundsInWord(context, word, lookUpSound);
   };
 

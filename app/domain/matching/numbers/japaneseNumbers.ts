@@ -45,6 +45,8 @@ export const JAPANESE_NUMBERS: NumberRules = {
     }),
     // A counter changes the reading of its number, so both are looked up together: 一人, 三本.
     { after: /^([\p{Script=Han}つ])/u, templates: ['#$1'] },
+    { before: /月 ?$/, text: /^1$/, after: /^ ?日/, templates: ['ついたち'] },
+    { text: /^20$/, after: /^ ?[歳才]/, templates: ['にじゅっさい'] },
     { after: /^ ?%/, templates: ['# パーセント'] },
     { after: /^ ?°c?/, templates: ['# 度'] },
     { after: /^[-–~〜](?=\d)/, templates: ['# から'] },

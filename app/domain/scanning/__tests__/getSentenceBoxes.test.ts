@@ -59,3 +59,18 @@ test('gives a typed sentence no box', () => {
 
   expect(describeSentenceBoxes({ text: `${text} Now.`, wordBoxes })).toEqual(['0: Run home!']);
 });
+
+test('the box of a list item starts at its marker, and each token has a word box', () => {
+  const { text, wordBoxes } = scanText('1. Sit down.\n2. Look up.');
+  const passage = tokenizeText(text, 'en');
+
+  const sentenceBoxes = getSentenceBoxes(passage, wordBoxes);
+
+  expect(sentenceBoxes).toMatchObject([
+    { text: '1. Sit down.', x: wordBoxes[0].x },
+    { text: '2. Look up.', x: wordBoxes[3].x },
+  ]);
+  expect(wordBoxes.map(({ charStart }) => charStart)).toEqual(
+    expect.arrayContaining(passage.tokens.map(({ charStart }) => charStart)),
+  );
+});

@@ -63,3 +63,18 @@ test('keeps whole words on both sides of a word in a very long sentence', () => 
 
   expect(missedWords[0].sentence).toMatch(/^(very ){15,21}odd( long){15,21}$/);
 });
+
+test('a word with a dropped character was heard as its other characters', () => {
+  const words = classifyReading('おばあさん', [0, 1, 3, 4], {
+    language: 'ja',
+    segments: ['おばあさん'],
+  });
+
+  expect(words.missedWords[0].heardText).toBe('おばさん');
+});
+
+test('a skipped word has no heard text', () => {
+  const words = classifyReading('我们去', [2], { language: 'zh', segments: ['我们', '去'] });
+
+  expect(words.missedWords).toMatchObject([{ word: '我们', heardText: null }]);
+});

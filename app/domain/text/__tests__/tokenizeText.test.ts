@@ -91,3 +91,31 @@ test('every token of any text lies in exactly one sentence', () => {
 
   fc.assert(property, { seed: 1, numRuns: 2000 });
 });
+
+test.each([
+  ['en', '1. My mum is tired.\n2. She has 21 cats.', 'My|mum|is|tired|She|has|21|cats'],
+  ['en', 'a) Sit\n(b) Stand\nc. Run\n(10) Hop\n11.Stop', 'Sit|Stand|Run|Hop|Stop'],
+  ['en', '① Sit\n②Stand', 'Sit|Stand'],
+  ['en', 'A: A cat?\nB: ... Yes.\n3. A: Good.', 'A|cat|Yes|Good'],
+  ['fr', 'A : Salut !', 'Salut'],
+  ['zh', '1、你好\n（2）好\n三、来\nA：走', '你|好|好|来|走'],
+  ['ja', '１．山\n2．川', '山|川'],
+  ['ko', '①사과\n2) 배', '사과|배'],
+])('a %s list marker is in its sentence, but is no token: %j', (language, text, expectedTokens) => {
+  const { tokens, sentences } = tokenizeText(text, language);
+
+  expect(tokens.map((token) => token.text).join('|')).toBe(expectedTokens);
+  expect(sentences.map((sentence) => sliceText(text, sentence))).toEqual(text.split('\n'));
+});
+
+test.each([
+  ['en', '1.\n2.5 kilos\n3 cats', '1|2.5|kilos|3|cats'],
+  ['en', 'She said: take plan B: run', 'She|said|take|plan|B|run'],
+  ['en', 'A. Lee came', 'A|Lee|came'],
+  ['zh', '1、2、3\n一、二、三', '1|2|3|一|二|三'],
+  ['ja', '２．５杯', '２．５|杯'],
+])('the %s text %j has no list marker', (language, text, expectedTokens) => {
+  const { tokens } = tokenizeText(text, language);
+
+  expect(tokens.map((token) => token.text).join('|')).toBe(expectedTokens);
+});

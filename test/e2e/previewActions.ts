@@ -1,3 +1,7 @@
+// The app ignores a tap that follows another so quickly that the two form a double tap.
+const DOUBLE_TAP_INTERVAL_MS = 500;
+let lastPressTime = 0;
+
 /** Opens the app without the preview's menu. The first call waits for Metro to bundle it. */
 export async function openApp(page, { hasSampleData = false, options = {} } = {}) {
   const heading = page.getByRole('heading', { name: 'My Texts' });
@@ -19,8 +23,10 @@ export function findControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).first();
 }
 
-export function pressControl(page, name, role) {
-  return findControl(page, name, role).click();
+export async function pressControl(page, name, role) {
+  await page.waitForTimeout(Math.max(0, lastPressTime + DOUBLE_TAP_INTERVAL_MS - Date.now()));
+  await findControl(page, name, role).click();
+  lastPressTime = Date.now();
 }
 
 export function openTab(page, name) {

@@ -1,6 +1,7 @@
 import { createMatcher } from '../../domain/matching/createMatcher';
 import type { Hypothesis } from '../../domain/matching/types';
 import type { MissedWord } from '../../domain/sessions/session';
+import { findTokenRanges } from '../../domain/text/findTokenRanges';
 import { tokenizeText } from '../../domain/text/tokenizeText';
 import type { AppContext } from '../AppContext';
 import { loadPronunciations } from '../loadPronunciations';
@@ -45,9 +46,9 @@ export async function runAttempt(
 
   function handleHypothesis(hypothesis: Hypothesis): void {
     correctCount += matcher.matchHypothesis(hypothesis).correctTokenIndexes.length;
-    const heard = tokenizeText(hypothesis.transcript, language);
-    if (heard.tokens.length === 0) return;
-    heardText = heard.text.slice(heard.tokens[0]?.charStart, heard.tokens.at(-1)?.charEnd);
+    const heardRanges = findTokenRanges(hypothesis.transcript, language);
+    if (heardRanges.length === 0) return;
+    heardText = hypothesis.transcript.slice(heardRanges[0]?.charStart, heardRanges.at(-1)?.charEnd);
     if (correctCount === range.tokenEnd) controller.abort();
     else scheduleStop(SPEECH_END_TIMEOUT_MS);
   }

@@ -114,6 +114,10 @@ function createFunctions() {
     }),
     getMicrophonePermissionsAsync: jest.fn(async () => nativeRecognizer.permission),
     requestMicrophonePermissionsAsync: jest.fn(async () => nativeRecognizer.permission),
+    getSpeechRecognizerPermissionsAsync: jest.fn(async () => ({
+      granted: false,
+      canAskAgain: true,
+    })),
     requestSpeechRecognizerPermissionsAsync: jest.fn(async () => ({ granted: true })),
     setCategoryIOS: jest.fn(setCategory),
   };

@@ -1,41 +1,17 @@
-import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
-
 import type { AudioSession } from '../audio-session/createAudioSession';
 import { createDeferred, type Deferred } from '../promises/createDeferred';
 import { createLocaleCatalog } from './createLocaleCatalog';
 import { createRecording } from './createRecording';
 import { createRunExecutor } from './createRunExecutor';
 import { listenUntilEnd } from './listenUntilEnd';
+import { getPermission, requestPermission } from './permissions';
 import type {
-  PermissionStatus,
   Recognition,
   RecognitionEndReason,
   RecognitionOptions,
   SpeechRecognizer,
 } from './SpeechRecognizer';
 import { subscribeToInterruptions } from './subscribeToInterruptions';
-
-/** Android prompts again after one refusal, so `denied` means that only Settings can grant it. */
-async function getPermission(): Promise<PermissionStatus> {
-  try {
-    const response = await ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync();
-    if (response.granted) return 'granted';
-    return response.canAskAgain ? 'undetermined' : 'denied';
-  } catch {
-    return 'undetermined';
-  }
-}
-
-async function requestPermission(): Promise<PermissionStatus> {
-  // On Android even a redundant request can pause the activity, which counts as an interruption.
-  if ((await getPermission()) === 'granted') return 'granted';
-  try {
-    const response = await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync();
-    return response.granted ? 'granted' : 'denied';
-  } catch {
-    return 'denied';
-  }
-}
 
 /** Creates the on-device recogniser. Create only one: it aborts runs that it did not start. */
 export function createDeviceRecognizer(audioSession: AudioSession): SpeechRecognizer {

@@ -28,8 +28,11 @@ async function getEndReason(result: RunResult): Promise<RecognitionEndReason | n
   if (errorClass === 'transient') return null;
   if (errorClass !== 'speechPermissionRequired') return errorClass;
   // On-device runs normally need only the microphone, so this prompt waits until iOS demands it.
-  const { granted } = await ExpoSpeechRecognitionModule.requestSpeechRecognizerPermissionsAsync();
-  return granted ? null : 'permissionDenied';
+  const { granted, restricted } =
+    await ExpoSpeechRecognitionModule.requestSpeechRecognizerPermissionsAsync();
+  if (granted) return null;
+  // A parental restriction cannot be lifted in the app's own settings.
+  return restricted ? 'unavailable' : 'permissionDenied';
 }
 
 /** Executes consecutive native runs until `endRequest` is resolved. */

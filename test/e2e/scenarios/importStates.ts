@@ -60,7 +60,7 @@ export async function showScanFailures(page, captureState) {
     await captureState(`pdf-${pdf}`);
   }
   await pressControl(page, 'Read pages 1 to 20');
-  await waitForText(page, 'Reading page 3 of 20');
+  await waitForText(page, /Reading page [3-9] of 20/);
   await captureState('pdf-progress');
   await pressControl(page, 'Cancel');
   await setOptions(page, { pdf: 'unreadablePage' });

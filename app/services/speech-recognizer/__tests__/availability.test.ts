@@ -87,6 +87,22 @@ test.each([
   expect(nativeModule.requestSpeechRecognizerPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['refused', false, IS_IOS ? 'denied' : 'granted'],
+  ['restricted', true, 'granted'],
+])(
+  'with the microphone granted, a %s speech permission is reported',
+  async (_name, restricted, expectedStatus) => {
+    nativeModule.getSpeechRecognizerPermissionsAsync.mockResolvedValue({
+      granted: false,
+      canAskAgain: false,
+      restricted,
+    });
+
+    expect(await recognizer.requestPermission()).toBe(expectedStatus);
+  },
+);
+
 test('a granted permission is not requested again', async () => {
   await recognizer.requestPermission();
 

@@ -97,3 +97,15 @@ test.each([
   expect(recognition.getEventTypes()).toEqual(types);
   expect(recognition.getEndReasons()).toEqual(reasons);
 });
+
+test('a demanded speech permission that is restricted ends as unavailable', async () => {
+  nativeModule.requestSpeechRecognizerPermissionsAsync.mockResolvedValue({
+    granted: false,
+    restricted: true,
+  });
+
+  nativeRecognizer.failRun('not-allowed', 'Request is not authorized.');
+  await advanceTime(100);
+
+  expect(recognition.getEndReasons()).toEqual(['unavailable']);
+});
